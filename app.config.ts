@@ -31,16 +31,16 @@ const STORE_ID_PATTERNS = {
 
 type StoreIds = Record<keyof typeof STORE_ID_PATTERNS, string>;
 
-const readProductionStoreIds = (): StoreIds => {
+const readProductionStoreIds = (environment: NodeJS.ProcessEnv): StoreIds => {
   const problems = Object.entries(STORE_ID_PATTERNS).flatMap(([name, pattern]) => {
-    const value = process.env[name];
+    const value = environment[name];
     if (!value) return `${name} is not set`;
     return pattern.test(value) ? [] : `${name} must match ${pattern}, received "${value}"`;
   });
   if (problems.length > 0) {
     throw new Error(`Invalid environment for APP_VARIANT=production: ${problems.join('; ')}`);
   }
-  return process.env as unknown as StoreIds;
+  return environment as NodeJS.ProcessEnv & StoreIds;
 };
 
 // Read on demand, so that a production build does not depend on dev/.
@@ -54,7 +54,8 @@ if (!APP_VARIANTS.includes(variant)) {
   );
 }
 
-const storeIds = variant === 'production' ? readProductionStoreIds() : readSampleStoreIds();
+const storeIds =
+  variant === 'production' ? readProductionStoreIds(process.env) : readSampleStoreIds();
 
 // A development client installs beside the store app, so sample data never mixes with real data.
 const applicationId = variant === 'development' ? `${APPLICATION_ID}.dev` : APPLICATION_ID;
