@@ -1,0 +1,15 @@
+import type { MeasurementTool } from './measurement';
+
+/** An entry must match every field that is present. */
+export interface LogFilter {
+  tool?: MeasurementTool;
+  /** The first local day, included, as yyyy-MM-dd. */
+  fromDate?: string;
+  /** The last local day, included, as yyyy-MM-dd. */
+  toDate?: string;
+  /** Text that the note contains, ignoring case and accents. */
+  search?: string;
+  jobId?: string;
+  pointId?: string;
+  ids?: string[];
+}
