@@ -9,4 +9,5 @@ export const deviceControls = defineControls('Device', {
   probeHangs: { label: 'Sensor probe hangs', initial: false },
   locale: { label: 'Locale', initial: 'en', options: ['en', 'de'] },
   online: { label: 'Network', initial: true },
+  foreground: { label: 'App in foreground (off: a call)', initial: true },
 });
