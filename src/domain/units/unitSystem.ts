@@ -1,6 +1,6 @@
 import type { UnitSystem } from '@/domain/preferences';
 
-import { FOOT_CANDLE_LX, FOOT_M, INCH_M, MERCURY_PA_PER_M } from './constants';
+import { FAHRENHEIT_DEGREE_K, FOOT_CANDLE_LX, FOOT_M, INCH_M, MERCURY_PA_PER_M } from './constants';
 
 interface Quantity {
   value: number;
@@ -19,7 +19,7 @@ const IMPERIAL_UNITS = new Map<string, ImperialUnit>([
   ['m', { unit: 'ft', size: FOOT_M }],
   ['mm', { unit: 'in', size: INCH_M * 1000 }],
   ['hPa', { unit: 'inHg', size: (MERCURY_PA_PER_M * INCH_M) / 100 }],
-  ['°C', { unit: '°F', size: 5 / 9, offset: 32 }],
+  ['°C', { unit: '°F', size: FAHRENHEIT_DEGREE_K, offset: 32 }],
   ['mm/s', { unit: 'in/s', size: INCH_M * 1000 }],
   ['mm/m', { unit: 'in/ft', size: 1000 / 12 }],
 ]);
