@@ -21,10 +21,10 @@ interface FakeFilesOptions {
   chooseFile?: () => Promise<Uint8Array | null>;
 }
 
-const encodeDataUri = (bytes: Uint8Array, mimeType: string): string =>
+export const encodeDataUri = (bytes: Uint8Array, mimeType: string): string =>
   `data:${mimeType};base64,${btoa(strFromU8(bytes, true))}`;
 
-const decodeDataUri = (uri: string): Uint8Array => {
+export const decodeDataUri = (uri: string): Uint8Array => {
   const header = /^data:[^,]*;base64,/.exec(uri);
   if (!header) throw new RangeError(`sourceUri must be a base64 data URI, received "${uri}"`);
   return strToU8(atob(uri.slice(header[0].length)), true);
@@ -85,6 +85,11 @@ const createFakeFileStore = (persistence?: FilePersistence): FileStore => {
         read: async (offset, length) => bytes.slice(offset, offset + length),
         close: async () => undefined,
       };
+    },
+
+    hasFile: async (path) => {
+      await loading;
+      return bytesByPath.has(path);
     },
 
     listFiles: async (directory) => {

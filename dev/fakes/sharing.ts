@@ -1,3 +1,4 @@
+import { getFileName } from '@/domain/fileNames';
 import { type Files, readFile } from '@/services/files';
 import type { SharedFileType, Sharing } from '@/services/sharing';
 
@@ -20,7 +21,7 @@ export const createFakeSharing = (
   return {
     sharedFiles,
     shareFile: async (cachePath, type) => {
-      const name = cachePath.slice(cachePath.lastIndexOf('/') + 1);
+      const name = getFileName(cachePath);
       const file = { name, type, bytes: await readFile(files.cache, cachePath) };
       sharedFiles.push(file);
       onShare?.(file);

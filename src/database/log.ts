@@ -44,6 +44,7 @@ const buildCondition = (
   if (search) addTerm('instr(foldedNote, ?) > 0', search);
   if (filter.jobId) addTerm('pointId IN (SELECT id FROM points WHERE jobId = ?)', filter.jobId);
   if (filter.pointId) addTerm('pointId = ?', filter.pointId);
+  if (filter.isFlagged) addTerm("flags <> '[]'");
   if (filter.ids) addTerm(`id ${IN_JSON_ARRAY}`, JSON.stringify(filter.ids));
   return { sql: terms.join(' AND '), parameters };
 };

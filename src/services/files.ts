@@ -22,6 +22,7 @@ export interface FileStore {
   /** Creates the file and its directory, replacing any file at `path`. */
   openWriter(path: string): Promise<FileWriter>;
   openReader(path: string): Promise<FileReader>;
+  hasFile(path: string): Promise<boolean>;
   /** The paths of the files directly in `directory`; none if it does not exist. */
   listFiles(directory: string): Promise<string[]>;
   /** Does nothing if the file does not exist. */

@@ -11,5 +11,7 @@ export interface LogFilter {
   search?: string;
   jobId?: string;
   pointId?: string;
+  /** Only entries with at least one quality flag. */
+  isFlagged?: true;
   ids?: string[];
 }

@@ -37,6 +37,8 @@ const createFileStore = (getRoot: () => Directory): FileStore => {
       };
     },
 
+    hasFile: async (path) => getFile(path).exists,
+
     listFiles: async (directoryPath) => {
       const directory = new Directory(getRoot(), directoryPath);
       if (!directory.exists) return [];
