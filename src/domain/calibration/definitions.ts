@@ -1,6 +1,8 @@
-import type { CalibrationKey } from '@/domain/measurements/measurement';
+import { CALIBRATION_KEYS, type CalibrationKey } from '@/domain/measurements/measurement';
 import { formatFixed, joinUnit } from '@/domain/numbers/format';
 import type { DecimalSeparator } from '@/domain/preferences';
+
+import type { CalibrationValues } from './calibrations';
 
 export const MAX_REFERENCE_LENGTH = 200;
 export const MAX_ZERO_DEG = 15;
@@ -69,6 +71,16 @@ export const CALIBRATION_DEFINITIONS: Record<CalibrationKey, CalibrationDefiniti
 /** False for NaN. */
 export const isCalibrationInRange = (key: CalibrationKey, value: number): boolean =>
   value >= CALIBRATION_DEFINITIONS[key].min && value <= CALIBRATION_DEFINITIONS[key].max;
+
+export const findOutOfRangeValue = (
+  values: CalibrationValues,
+): { key: CalibrationKey; value: number } | null => {
+  for (const key of CALIBRATION_KEYS) {
+    const value = values[key];
+    if (value !== undefined && !isCalibrationInRange(key, value)) return { key, value };
+  }
+  return null;
+};
 
 /** "between 0.2 and 5" */
 export const formatCalibrationRange = (

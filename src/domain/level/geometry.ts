@@ -29,7 +29,3 @@ export const scaleVector = ({ x, y, z }: Vector3, factor: number): Vector3 => ({
 
 export const normalizeVector = (vector: Vector3): Vector3 =>
   scaleVector(vector, 1 / computeLength(vector));
-
-/** In [0, 180]. The atan2 form stays accurate near both ends, where acos does not. */
-export const computeAngleDeg = (a: Vector3, b: Vector3): number =>
-  toDegrees(Math.atan2(computeLength(computeCrossProduct(a, b)), computeDotProduct(a, b)));
