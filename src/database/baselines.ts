@@ -6,12 +6,12 @@ import { insertRows } from './rows';
 
 type BaselineRow = Omit<Baseline, 'spectrum'> & { spectrum: string };
 
-const SELECT_BASELINES = `
+export const SELECT_BASELINES = `
   SELECT id, name, createdAt, rms AS rmsMps2, peak AS peakMps2, dominantHz, sampleRateHz,
     durationS, spectrum
   FROM baselines`;
 
-const parseBaselineRow = (row: BaselineRow): Baseline => ({
+export const parseBaselineRow = (row: BaselineRow): Baseline => ({
   ...row,
   spectrum: JSON.parse(row.spectrum),
 });

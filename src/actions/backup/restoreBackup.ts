@@ -1,0 +1,124 @@
+import type { TaskOptions } from '@/actions/progress';
+import { sweepPhotos } from '@/actions/sweepPhotos';
+import {
+  attachDetachedMeasurement,
+  getNextPointPositions,
+  insertJobRecords,
+  insertPointRecords,
+  selectNewRecords,
+} from '@/database/backup';
+import { insertBaseline, isBaselineNameInUse } from '@/database/baselines';
+import { upsertCalibrations } from '@/database/calibrations';
+import { findUnreferencedPaths, insertMeasurements } from '@/database/measurements';
+import { buildRestoredName } from '@/domain/backup/restoredName';
+import type { SqlExecutor } from '@/services/database';
+import { type FileStore, withFileReader, writeFile } from '@/services/files';
+import type { Services } from '@/services/services';
+import { markDataChanged } from '@/stores/data.store';
+
+import {
+  canApplyCalibration,
+  discardInspectedBackup,
+  INSPECTED_BACKUP_PATH,
+} from './inspectBackup';
+import { type BackupArchive, openBackup } from './openBackup';
+
+const restoreBaselines = (executor: SqlExecutor, archive: BackupArchive): Promise<void> =>
+  archive.forEachBatch('baselines', async (baselines) => {
+    for (const baseline of await selectNewRecords(executor, 'baselines', baselines)) {
+      let { name } = baseline;
+      for (let attemptNumber = 1; await isBaselineNameInUse(executor, name); attemptNumber++) {
+        name = buildRestoredName(baseline.name, attemptNumber);
+      }
+      await insertBaseline(executor, { ...baseline, name });
+    }
+  });
+
+const restoreJobs = (executor: SqlExecutor, archive: BackupArchive): Promise<void> =>
+  archive.forEachBatch('jobs', async (jobs) =>
+    insertJobRecords(executor, await selectNewRecords(executor, 'jobs', jobs)),
+  );
+
+/** New points follow those that their job already has. Returns the ids of the new points. */
+const restorePoints = async (
+  executor: SqlExecutor,
+  archive: BackupArchive,
+): Promise<Set<string>> => {
+  const nextPositions = await getNextPointPositions(executor);
+  const newPointIds = new Set<string>();
+  await archive.forEachBatch('points', async (points) => {
+    const newPoints = (await selectNewRecords(executor, 'points', points)).map((point) => ({
+      ...point,
+      position: point.position + (nextPositions.get(point.jobId) ?? 0),
+    }));
+    await insertPointRecords(executor, newPoints);
+    for (const { id } of newPoints) newPointIds.add(id);
+  });
+  return newPointIds;
+};
+
+const restoreMeasurements = (
+  executor: SqlExecutor,
+  archive: BackupArchive,
+  photoStore: FileStore,
+  newPointIds: Set<string>,
+): Promise<void> =>
+  archive.forEachBatch('measurements', async (measurements) => {
+    const keepIfArchived = (path: string | null): string | null =>
+      path !== null && archive.hasFile(path) ? path : null;
+    const newMeasurements = (await selectNewRecords(executor, 'measurements', measurements)).map(
+      (measurement) => ({
+        ...measurement,
+        photoPath: keepIfArchived(measurement.photoPath),
+        thumbnailPath: keepIfArchived(measurement.thumbnailPath),
+      }),
+    );
+
+    const photoPaths = newMeasurements
+      .flatMap(({ photoPath, thumbnailPath }) => [photoPath, thumbnailPath])
+      .filter((path) => path !== null);
+    // A file that an entry on this phone uses is never overwritten.
+    for (const path of await findUnreferencedPaths(executor, photoPaths)) {
+      await writeFile(photoStore, path, await archive.readFile(path));
+    }
+    await insertMeasurements(executor, newMeasurements);
+
+    // Deleting a point keeps its measurements, so a point that comes back regains its history.
+    const newIds = new Set(newMeasurements.map(({ id }) => id));
+    for (const { id, pointId } of measurements) {
+      if (pointId !== null && newPointIds.has(pointId) && !newIds.has(id)) {
+        await attachDetachedMeasurement(executor, id, pointId);
+      }
+    }
+  });
+
+/**
+ * Adds the records of the backup that `inspectBackup` last accepted, in one transaction. A record
+ * whose id is already on this phone stays as it is, so a second restore changes nothing.
+ */
+export const restoreBackup = async (
+  services: Pick<Services, 'database' | 'files' | 'system'>,
+  { appliesCalibration }: { appliesCalibration: boolean },
+  taskOptions: TaskOptions = {},
+): Promise<void> => {
+  const { database, files } = services;
+  try {
+    await database.transaction((executor) =>
+      withFileReader(files.cache, INSPECTED_BACKUP_PATH, async (reader) => {
+        const archive = await openBackup(reader, taskOptions);
+        await restoreBaselines(executor, archive);
+        await restoreJobs(executor, archive);
+        const newPointIds = await restorePoints(executor, archive);
+        await restoreMeasurements(executor, archive, files.document, newPointIds);
+        if (appliesCalibration && canApplyCalibration(services, archive.manifest)) {
+          await upsertCalibrations(executor, archive.manifest.calibrations);
+        }
+      }),
+    );
+  } catch (error) {
+    await sweepPhotos(services);
+    throw error;
+  }
+  markDataChanged();
+  await discardInspectedBackup(services);
+};
