@@ -4,7 +4,10 @@ import { createLightMeter } from './lightMeter';
 const readAfterValues = (luxValues) => {
   let nowS = 0;
   const meter = createLightMeter(() => nowS);
-  for (const value of luxValues) meter.append({ timestampS: nowS++, value });
+  for (const value of luxValues) {
+    meter.append({ timestampS: nowS, value });
+    nowS += 1;
+  }
   return meter.read();
 };
 
