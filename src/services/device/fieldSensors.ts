@@ -18,6 +18,8 @@ declare class FieldSensorsModule extends NativeModule<FieldSensorsEvents> {
   isSensorAvailableAsync?(name: AmbientSensorName): Promise<boolean>;
   /** Android */
   getScreenDpi?(): ScreenDpi;
+  /** Android */
+  getDisplayRotation?(): number;
   /** iOS */
   excludeFromBackupAsync?(directoryUri: string): Promise<void>;
 }
@@ -39,6 +41,10 @@ export const deviceHumiditySensor = createAmbientSensor('humidity');
 
 /** Physical pixels per inch as Android reports them; null on iOS. */
 export const getScreenDpi = (): ScreenDpi | null => getNativeModule()?.getScreenDpi?.() ?? null;
+
+/** Android's Surface.ROTATION_* of the default display, from 0 to 3; null on iOS. */
+export const getDisplayRotation = (): number | null =>
+  getNativeModule()?.getDisplayRotation?.() ?? null;
 
 /**
  * Keeps an existing directory and its contents out of iCloud backups.
