@@ -28,9 +28,9 @@ export interface FieldEstimate {
 }
 
 interface Tracker<Estimate> {
-  addSample(sample: VectorSample): void;
+  append(sample: VectorSample): void;
   /** Null until a usable sample has arrived. */
-  getEstimate(): Estimate | null;
+  read(): Estimate | null;
 }
 
 /** Averaging vectors, not angles, avoids the discontinuity between 359° and 0°. */
@@ -63,7 +63,7 @@ export const createGravityTracker = (): Tracker<GravityEstimate> => {
   };
 
   return {
-    addSample: (sample) => {
+    append: (sample) => {
       accelerationWindow.addSample(sample.timestampS, sample);
       const mean = accelerationWindow.getMean();
       gravity = mean && computeLength(mean) >= MIN_GRAVITY_MPS2 ? mean : null;
@@ -72,7 +72,7 @@ export const createGravityTracker = (): Tracker<GravityEstimate> => {
         directionWindow.addSample(sample.timestampS, normalizeVector(gravity));
       }
     },
-    getEstimate: () => gravity && { gravity, stability: getStability() },
+    read: () => gravity && { gravity, stability: getStability() },
   };
 };
 
@@ -83,13 +83,13 @@ export const createFieldTracker = (): Tracker<FieldEstimate> => {
   const monitor = createFieldMonitor();
 
   return {
-    addSample: (sample) => {
+    append: (sample) => {
       const strengthUt = computeLength(sample);
       fieldWindow.addSample(sample.timestampS, sample);
       strengthWindow.addSample(sample.timestampS, strengthUt);
       monitor.addStrength(sample.timestampS, strengthUt);
     },
-    getEstimate: () => {
+    read: () => {
       const field = fieldWindow.getMean();
       const strengthUt = strengthWindow.getMean();
       if (field === null || strengthUt === null) return null;
