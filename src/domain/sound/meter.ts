@@ -1,0 +1,64 @@
+import { createSoundAnalyzer, type SoundAnalyzer, type SoundReading } from './analyzer';
+
+/** Android mutes a microphone during a call by delivering zeros, which no working one does. */
+const MIN_SILENCE_DURATION_S = 0.5;
+
+export type SoundMeterState =
+  | { status: 'starting' }
+  /** The microphone delivers digital silence, which stays out of the measurement. */
+  | { status: 'silent' }
+  | { status: 'measuring' | 'complete'; reading: SoundReading };
+
+export interface SoundMeter {
+  appendBuffer(samples: Float32Array, sampleRateHz: number): SoundMeterState;
+  /** The next buffer does not continue the previous one. */
+  markGap(): void;
+}
+
+/**
+ * One measurement of a live stream, complete after `durationS` of audio, or never when that is
+ * null. It continues across a gap, and starts again when the sample rate changes.
+ */
+export const createSoundMeter = (durationS: number | null): SoundMeter => {
+  const maxDurationS = durationS ?? Infinity;
+  let stream: { analyzer: SoundAnalyzer; sampleRateHz: number } | null = null;
+  let isAfterGap = false;
+  let silentSampleCount = 0;
+  let state: SoundMeterState = { status: 'starting' };
+
+  const getAnalyzer = (sampleRateHz: number): SoundAnalyzer => {
+    if (stream?.sampleRateHz !== sampleRateHz) {
+      stream = { analyzer: createSoundAnalyzer(sampleRateHz, { maxDurationS }), sampleRateHz };
+      isAfterGap = true;
+    }
+    if (isAfterGap) stream.analyzer.startWarmUp();
+    isAfterGap = false;
+    return stream.analyzer;
+  };
+
+  const analyzeBuffer = (samples: Float32Array, sampleRateHz: number): SoundMeterState => {
+    const isSilent = samples.every((sample) => sample === 0);
+    silentSampleCount = isSilent ? silentSampleCount + samples.length : 0;
+    if (silentSampleCount >= MIN_SILENCE_DURATION_S * sampleRateHz) {
+      isAfterGap = true;
+      return { status: 'silent' };
+    }
+
+    const analyzer = getAnalyzer(sampleRateHz);
+    analyzer.appendSamples(samples);
+    const reading = analyzer.getReading();
+    if (reading === null) return { status: 'starting' };
+    return { status: reading.durationS >= maxDurationS ? 'complete' : 'measuring', reading };
+  };
+
+  return {
+    appendBuffer: (samples, sampleRateHz) => {
+      if (state.status !== 'complete') state = analyzeBuffer(samples, sampleRateHz);
+      return state;
+    },
+
+    markGap: () => {
+      isAfterGap = true;
+    },
+  };
+};
