@@ -1,6 +1,6 @@
 import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 
-import type { Vector3 } from '@/domain/vector';
+import { getDisplayRotation } from './fieldSensors';
 
 /** Counter-clockwise quarter turns of the device from its natural orientation. */
 const QUARTER_TURNS_BY_ORIENTATION: Record<Orientation, number> = {
@@ -14,30 +14,17 @@ const QUARTER_TURNS_BY_ORIENTATION: Record<Orientation, number> = {
 // Android emits no orientation event for a half turn, because the window keeps its size.
 const POLL_INTERVAL_MS = 500;
 
+// On Android the orientation does not tell the rotation: a tablet's natural one may be landscape.
 const getQuarterTurns = async (): Promise<number> =>
-  QUARTER_TURNS_BY_ORIENTATION[await getOrientationAsync()];
+  getDisplayRotation() ?? QUARTER_TURNS_BY_ORIENTATION[await getOrientationAsync()];
 
 /** Reports the screen's rotation now and periodically. Returns the function that unsubscribes. */
 export const subscribeToScreenRotation = (
   listener: (quarterTurns: number) => void,
 ): (() => void) => {
-  // The call rejects while Android has no foreground activity; the next poll repeats it.
+  // A failed call leaves the previous rotation in force until the next poll.
   const pollRotation = (): Promise<void> => getQuarterTurns().then(listener, () => undefined);
   pollRotation();
   const timer = setInterval(pollRotation, POLL_INTERVAL_MS);
   return () => clearInterval(timer);
-};
-
-/** Converts a vector from the hardware's axes to those of the rotated screen. */
-export const rotateToScreenAxes = ({ x, y, z }: Vector3, quarterTurns: number): Vector3 => {
-  switch (quarterTurns) {
-    case 1:
-      return { x: -y, y: x, z };
-    case 2:
-      return { x: -x, y: -y, z };
-    case 3:
-      return { x: y, y: -x, z };
-    default:
-      return { x, y, z };
-  }
 };

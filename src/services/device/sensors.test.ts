@@ -2,6 +2,7 @@ import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import { Accelerometer, Barometer, DeviceMotion, LightSensor, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { getDisplayRotation } from './fieldSensors';
 import { createExpoSensors, createMotionPermission } from './sensors';
 
 jest.mock('expo-sensors', () => {
@@ -38,6 +39,8 @@ jest.mock('expo-screen-orientation', () => ({
   getOrientationAsync: jest.fn(),
 }));
 
+jest.mock('./fieldSensors', () => ({ getDisplayRotation: jest.fn() }));
+
 const isIos = Platform.OS === 'ios';
 const ORIENTATIONS = [
   Orientation.PORTRAIT_UP,
@@ -49,7 +52,8 @@ const ORIENTATIONS = [
 let unsubscribe;
 
 const setQuarterTurns = (quarterTurns) => {
-  getOrientationAsync.mockResolvedValue(ORIENTATIONS[quarterTurns]);
+  getDisplayRotation.mockReturnValue(isIos ? null : quarterTurns);
+  getOrientationAsync.mockResolvedValue(isIos ? ORIENTATIONS[quarterTurns] : Orientation.UNKNOWN);
 };
 
 const collectSamples = async (sensorId, rate = 'fastest') => {
@@ -71,7 +75,9 @@ describe('accelerometer', () => {
     const samples = await collectSamples('accelerometer');
     const event = isIos ? { x: -0.5, y: 0.25, z: -1 } : { x: 0.5, y: -0.25, z: 1 };
     Accelerometer.emitEvent({ ...event, timestamp: 12.5 });
-    expect(samples).toEqual([{ timestampS: 12.5, x: 4.903325, y: -2.4516625, z: 9.80665 }]);
+    expect(samples).toEqual([
+      { timestampS: 12.5, x: 4.903325, y: -2.4516625, z: 9.80665, screenQuarterTurns: 0 },
+    ]);
   });
 
   it.each([
@@ -108,7 +114,9 @@ describe('screen rotation', () => {
     setQuarterTurns(quarterTurns);
     const samples = await collectSamples('magnetometer', 'display');
     Magnetometer.emitEvent(FIELD_EVENT);
-    expect(samples).toEqual([{ timestampS: 1, z: -40, ...expected }]);
+    expect(samples).toEqual([
+      { timestampS: 1, z: -40, screenQuarterTurns: quarterTurns, ...expected },
+    ]);
   });
 
   it.each([

@@ -2,6 +2,7 @@ import type { DeviceSensor } from 'expo-sensors';
 import { Accelerometer, Barometer, DeviceMotion, LightSensor, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { rotateToScreenAxes } from '@/domain/screenAxes';
 import type { ScalarSample, VectorSample } from '@/domain/sensors';
 import type { Vector3 } from '@/domain/vector';
 import { STANDARD_GRAVITY_MPS2 } from '@/domain/vector';
@@ -9,7 +10,7 @@ import type { Permission } from '@/services/permission';
 import type { Sensor, SensorRate, Sensors } from '@/services/sensors';
 
 import { createPermission } from './permission';
-import { rotateToScreenAxes, subscribeToScreenRotation } from './screenRotation';
+import { subscribeToScreenRotation } from './screenRotation';
 
 interface TimedEvent {
   timestamp: number;
@@ -66,7 +67,13 @@ const createVectorSensor = (
     const unsubscribeEvents = subscribeToEvents(nativeSensor, intervalsMs[rate], (event) => {
       if (quarterTurns === null || !Number.isFinite(event.x + event.y + event.z)) return;
       const { x, y, z } = rotateToScreenAxes(event, quarterTurns);
-      listener({ timestampS: event.timestamp, x: x * scale, y: y * scale, z: z * scale });
+      listener({
+        timestampS: event.timestamp,
+        x: x * scale,
+        y: y * scale,
+        z: z * scale,
+        screenQuarterTurns: quarterTurns,
+      });
     });
     return () => {
       unsubscribeRotation();
