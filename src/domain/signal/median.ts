@@ -1,10 +1,12 @@
-const MAX_SUBSAMPLE_COUNT = 255;
+const MAX_SUBSAMPLE_COUNT = 127;
 
-/** The median of evenly spaced elements of `values`: exact up to 255 values, constant cost above. */
-export const estimateMedian = (values: Float64Array): number => {
-  const count = Math.min(values.length, MAX_SUBSAMPLE_COUNT);
-  const stride = values.length / count;
-  const subsample = new Float64Array(count);
-  for (let index = 0; index < count; index++) subsample[index] = values[Math.floor(index * stride)];
-  return subsample.sort()[count >> 1];
+/** The median of `getValue(0)` to `getValue(count - 1)`. Above 127 values it reads evenly spaced ones. */
+export const estimateMedian = (count: number, getValue: (index: number) => number): number => {
+  const subsampleCount = Math.min(count, MAX_SUBSAMPLE_COUNT);
+  const stride = count / subsampleCount;
+  const subsample = new Float64Array(subsampleCount);
+  for (let index = 0; index < subsampleCount; index++) {
+    subsample[index] = getValue(Math.floor(index * stride));
+  }
+  return subsample.sort()[subsampleCount >> 1];
 };

@@ -25,10 +25,13 @@ const INTERPOLATION_EXPONENT = 0.229 / 2;
 
 const MAX_CANDIDATE_COUNT = 24;
 
+// The spectrum of a real signal is symmetric about its last bin.
+const getNextPower = (power: Float64Array, bin: number): number => power[bin + 1] ?? power[bin - 1];
+
 const interpolatePeak = (power: Float64Array, bin: number, binWidthHz: number): SpectralPeak => {
   const left = power[bin - 1] ** INTERPOLATION_EXPONENT;
   const center = power[bin] ** INTERPOLATION_EXPONENT;
-  const right = power[bin + 1] ** INTERPOLATION_EXPONENT;
+  const right = getNextPower(power, bin) ** INTERPOLATION_EXPONENT;
   const curvature = left - 2 * center + right;
   const offset = curvature < 0 ? (0.5 * (left - right)) / curvature : 0;
   return {
@@ -51,7 +54,7 @@ const findLargestMaxima = (
   let minPower = 0;
   for (let bin = firstBin; bin <= lastBin; bin++) {
     const value = power[bin];
-    if (value <= minPower || value <= power[bin - 1] || value < power[bin + 1]) continue;
+    if (value <= minPower || value <= power[bin - 1] || value < getNextPower(power, bin)) continue;
     if (getNeighborhood(power, bin, radius).some((neighbor) => neighbor > value)) continue;
     const rank = bins.findIndex((largerBin) => power[largerBin] < value);
     bins.splice(rank === -1 ? bins.length : rank, 0, bin);
@@ -64,13 +67,15 @@ const findLargestMaxima = (
 export const findSpectralPeaks = (power: Float64Array, search: PeakSearch): SpectralPeak[] => {
   const { binWidthHz } = search;
   const firstBin = Math.max(1, Math.round(search.minHz / binWidthHz));
-  const lastBin = Math.min(power.length - 2, Math.round(search.maxHz / binWidthHz));
+  const lastBin = Math.min(power.length - 1, Math.round(search.maxHz / binWidthHz));
   const separationRadius = Math.ceil(search.minSeparationHz / binWidthHz);
   const noiseRadius = Math.ceil(search.noiseSpanHz / binWidthHz);
 
-  const isSignificant = (bin: number): boolean =>
-    power[bin] >
-    search.minPowerToNoiseRatio * estimateMedian(getNeighborhood(power, bin, noiseRadius));
+  const isSignificant = (bin: number): boolean => {
+    const neighbors = getNeighborhood(power, bin, noiseRadius);
+    const noiseFloor = estimateMedian(neighbors.length, (index) => neighbors[index]);
+    return power[bin] > search.minPowerToNoiseRatio * noiseFloor;
+  };
 
   return findLargestMaxima(power, firstBin, lastBin, separationRadius)
     .filter(isSignificant)
