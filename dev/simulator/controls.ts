@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { parseDecimal } from '@/domain/numbers/parse';
+
 export type ControlValue = string | number | boolean;
 
 export interface Control<Value extends ControlValue = ControlValue> {
@@ -55,4 +57,18 @@ export const setControls = (values: Record<string, ControlValue>): void => {
 
 export const resetControls = (): void => {
   for (const { store } of controlGroups) store.setState(store.getInitialState());
+};
+
+/** Converts URL text to the type of `control`. Throws a RangeError for a value that it rejects. */
+export const parseControlValue = (key: string, control: Control, text: string): ControlValue => {
+  const options = typeof control.initial === 'boolean' ? [true, false] : control.options;
+  if (options) {
+    const option = options.find((candidate) => String(candidate) === text);
+    if (option !== undefined) return option;
+    throw new RangeError(`${key} must be one of ${options.join(', ')}, received "${text}"`);
+  }
+  if (typeof control.initial === 'string') return text;
+  const result = parseDecimal(text, '.');
+  if (result.isValid) return result.value;
+  throw new RangeError(`${key} must be a number, received "${text}"`);
 };

@@ -1,0 +1,24 @@
+import { format, isToday } from 'date-fns';
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import { MeasurementRow } from '@/components/log/MeasurementRow';
+import { getLatestLogEntry } from '@/database/log';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+
+export const LatestEntry = () => {
+  const { database } = useServices();
+  const query = useQuery(useCallback(() => getLatestLogEntry(database), [database]));
+  if (query.status !== 'loaded' || query.data === null) return null;
+
+  const { measurement, pointName } = query.data;
+  return (
+    <MeasurementRow
+      measurement={measurement}
+      prefix={pointName === null ? 'Latest' : `Latest · ${pointName}`}
+      timeText={format(measurement.takenAt, isToday(measurement.takenAt) ? 'HH:mm' : 'd MMM')}
+      onPress={() => router.navigate(`/log/${measurement.id}`)}
+    />
+  );
+};
