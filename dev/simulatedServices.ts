@@ -3,6 +3,10 @@ import type { Files } from '@/services/files';
 import type { Services } from '@/services/services';
 
 import { createFakeAccelerometer } from './fakes/accelerometer';
+import { createFakeCamera } from './fakes/camera';
+import { createFakeImages } from './fakes/images';
+import { createFakePhotoPicker } from './fakes/photoPicker';
+import { fakeTextRecognizer } from './fakes/textRecognizer';
 import { fakeAds } from './fakes/ads';
 import {
   fakeBarometer,
@@ -50,6 +54,10 @@ export const createSimulatedServices = (
   motionPermission: createFakePermission('motionPermission'),
   screenDensity: fakeScreenDensity,
   microphone: createFakeMicrophone(),
+  camera: createFakeCamera(files),
+  photoPicker: createFakePhotoPicker(files),
+  images: createFakeImages(files),
+  textRecognizer: fakeTextRecognizer,
   network: fakeNetwork,
   ads: fakeAds,
   billing: createFakeBilling(),

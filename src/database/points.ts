@@ -1,19 +1,8 @@
 import type { Point } from '@/domain/jobs/job';
 import type { SqlExecutor } from '@/services/database';
 
+import { parsePointRow, type PointRow, serializePoint } from './pointRow';
 import { insertRows } from './rows';
-
-type PointRow = Omit<Point, 'alertLimit'> & { alertLimit: string | null };
-
-const parsePointRow = (row: PointRow): Point => ({
-  ...row,
-  alertLimit: row.alertLimit === null ? null : JSON.parse(row.alertLimit),
-});
-
-const serializePoint = (point: Point): PointRow => ({
-  ...point,
-  alertLimit: point.alertLimit && JSON.stringify(point.alertLimit),
-});
 
 export const insertPoints = (executor: SqlExecutor, points: Point[]): Promise<void> =>
   insertRows(executor, 'points', points.map(serializePoint));

@@ -14,6 +14,8 @@ export type SensorId = (typeof SENSOR_IDS)[number];
 /** `timestampS` is the sensor's clock: its origin is arbitrary, and duplicates occur. */
 export interface VectorSample extends Vector3 {
   timestampS: number;
+  /** Quarter turns by which the adapter rotated the hardware's axes to follow a tablet's screen. */
+  screenQuarterTurns?: number;
 }
 
 export interface ScalarSample {

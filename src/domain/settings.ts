@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { converterSelectionSchema } from './converter/categories';
 import { pressureReferenceSchema } from './environment/altitude';
 import { DEFAULT_EXPOSURE_SETTINGS, exposureSettingsSchema } from './exposure/exposure';
+import { FREQUENCY_WEIGHTINGS, TIME_WEIGHTINGS } from './sound/weighting';
 
 /** Every persisted setting with its default, which also replaces a value that fails to parse. */
 const settingsSchema = z.object({
@@ -15,6 +16,11 @@ const settingsSchema = z.object({
   converterSelection: converterSelectionSchema.nullable().catch(null),
   exposureSettings: exposureSettingsSchema.catch(DEFAULT_EXPOSURE_SETTINGS),
   vibrationDurationS: z.int().min(2).max(60).catch(10),
+  holdWhenSteady: z.boolean().catch(false),
+  soundFrequencyWeighting: z.enum(FREQUENCY_WEIGHTINGS).catch('Z'),
+  soundTimeWeighting: z.enum(TIME_WEIGHTINGS).catch('fast'),
+  /** Null measures until Reset. */
+  soundDurationS: z.literal([10, 60, 300]).nullable().catch(null),
   reportAuthor: z.string().catch(''),
   /** Null follows the unit system. */
   reportPaperSize: z.enum(['A4', 'Letter']).nullable().catch(null),

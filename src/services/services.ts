@@ -1,5 +1,9 @@
 import type { Ads } from './ads';
 import type { Billing } from './billing';
+import type { Camera } from './camera';
+import type { Images } from './images';
+import type { PhotoPicker } from './photoPicker';
+import type { TextRecognizer } from './textRecognizer';
 import type { Database } from './database';
 import type { DatePicker } from './datePicker';
 import type { Files } from './files';
@@ -25,6 +29,10 @@ export interface Services {
   motionPermission: Permission;
   screenDensity: ScreenDensity;
   microphone: Microphone;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  images: Images;
+  textRecognizer: TextRecognizer;
   network: Network;
   ads: Ads;
   billing: Billing;

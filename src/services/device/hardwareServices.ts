@@ -1,5 +1,9 @@
 import type { Services } from '@/services/services';
 
+import { createDeviceCamera } from './camera';
+import { createDeviceImages } from './images';
+import { createDevicePhotoPicker } from './photoPicker';
+import { createDeviceTextRecognizer } from './textRecognizer';
 import { createDeviceDatabase } from './database';
 import { DeviceDatePicker } from './datePicker';
 import { deviceHumiditySensor, deviceTemperatureSensor } from './fieldSensors';
@@ -30,6 +34,10 @@ export const createHardwareServices = (): Omit<Services, 'ads' | 'billing'> => {
     motionPermission: createMotionPermission(),
     screenDensity: deviceScreenDensity,
     microphone: createDeviceMicrophone(),
+    camera: createDeviceCamera(),
+    photoPicker: createDevicePhotoPicker(),
+    images: createDeviceImages(),
+    textRecognizer: createDeviceTextRecognizer(),
     network: deviceNetwork,
   };
 };
