@@ -16,7 +16,7 @@ const findChromium = (): string => {
 };
 
 // APP_URL runs the tests against `npm run dev` in place of the static build.
-const { APP_URL, CHROMIUM_PATH } = process.env;
+const appUrl = process.env.APP_URL;
 
 export default defineConfig({
   timeout: 120_000,
@@ -24,16 +24,16 @@ export default defineConfig({
   fullyParallel: true,
   reporter: 'list',
   use: {
-    baseURL: APP_URL ?? `http://localhost:${STATIC_PORT}`,
+    baseURL: appUrl ?? `http://localhost:${STATIC_PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
-  webServer: APP_URL
+  webServer: appUrl
     ? undefined
     : {
         command: `serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${STATIC_PORT}`,

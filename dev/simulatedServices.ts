@@ -3,10 +3,6 @@ import type { Files } from '@/services/files';
 import type { Services } from '@/services/services';
 
 import { createFakeAccelerometer } from './fakes/accelerometer';
-import { createFakeCamera } from './fakes/camera';
-import { createFakeImages } from './fakes/images';
-import { createFakePhotoPicker } from './fakes/photoPicker';
-import { fakeTextRecognizer } from './fakes/textRecognizer';
 import { fakeAds } from './fakes/ads';
 import {
   fakeBarometer,
@@ -15,16 +11,20 @@ import {
   fakeTemperatureSensor,
 } from './fakes/ambientSensors';
 import { createFakeBilling } from './fakes/billing';
+import { createFakeCamera } from './fakes/camera';
 import { FakeDatePicker } from './fakes/datePicker';
 import { createFakeFiles } from './fakes/files';
+import { createFakeImages } from './fakes/images';
 import { fakeMagnetometer } from './fakes/magnetometer';
 import { createFakeMicrophone } from './fakes/microphone';
 import { fakeNetwork } from './fakes/network';
 import { createFakePermission } from './fakes/permission';
+import { createFakePhotoPicker } from './fakes/photoPicker';
 import { createFakePrinter } from './fakes/printer';
 import { fakeScreenDensity } from './fakes/screenDensity';
 import { createFakeSharing, type FakeSharing, type SharedFile } from './fakes/sharing';
 import { createFakeSystem, type FakeSystem } from './fakes/system';
+import { fakeTextRecognizer } from './fakes/textRecognizer';
 
 export interface SimulatedServices extends Services {
   system: FakeSystem;

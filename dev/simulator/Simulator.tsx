@@ -45,7 +45,13 @@ const SimulatorSheet = ({ services, onClose }: SimulatorProps & { onClose: () =>
     <Sheet title="Simulator" onClose={onClose} footer={outcome && <Banner {...outcome} />}>
       <Section>
         {COMMANDS.map((command) => (
-          <ListRow key={command.label} title={command.label} color="accent" accessory={null} onPress={() => runCommand(command)} />
+          <ListRow
+            key={command.label}
+            title={command.label}
+            color="accent"
+            accessory={null}
+            onPress={() => runCommand(command)}
+          />
         ))}
       </Section>
       <Section>

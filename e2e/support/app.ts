@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
 export type Controls = Record<string, string | number | boolean>;
 

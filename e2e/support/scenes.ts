@@ -14,7 +14,9 @@ const VIEWPORTS = {
 
 /** Fails on an accessibility finding that axe rates serious or critical. */
 export const expectNoSeriousViolation = async (page: Page) => {
-  const { violations } = await new AxeBuilder({ page }).exclude('[data-testid=simulator]').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .exclude('[data-testid=simulator]')
+    .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

@@ -15,7 +15,11 @@ const SensorRow = ({ sensorId }: { sensorId: SensorId }) => {
   if (isAvailable === undefined) return <ListRow title={title} value="no answer" />;
   if (!isAvailable) return <ListRow title={title} accessory={<Badge text="not fitted" />} />;
   return (
-    <ListRow title={title} value="fitted" accessory={<Icon name="circle" size={11} color="accent" />} />
+    <ListRow
+      title={title}
+      value="fitted"
+      accessory={<Icon name="circle" size={11} color="accent" />}
+    />
   );
 };
 

@@ -8,7 +8,11 @@ import { Screen } from '@/components/layout/Screen';
 const HEADER_LINKS: IconButtonProps[] = [
   { icon: 'format-list-bulleted', label: 'Log', onPress: () => router.navigate('/log') },
   { icon: 'tune-variant', label: 'Calibration', onPress: () => router.navigate('/calibration') },
-  { icon: 'information-outline', label: 'Accuracy notice', onPress: () => router.navigate('/notice') },
+  {
+    icon: 'information-outline',
+    label: 'Accuracy notice',
+    onPress: () => router.navigate('/notice'),
+  },
   { icon: 'cog', label: 'Settings', onPress: () => router.navigate('/settings') },
 ];
 

@@ -28,18 +28,60 @@ export const SettingsScreen = () => {
 
   return (
     <Screen title="Settings">
-      <SegmentedControl label="Units" isLabelVisible options={UNIT_OPTIONS} value={unitSystem} onChange={setUnitSystem} />
-      <SegmentedControl label="CSV separator" isLabelVisible options={SEPARATOR_OPTIONS} value={csvSeparator} onChange={setCsvSeparator} />
-      <SegmentedControl label="Theme" isLabelVisible options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+      <SegmentedControl
+        label="Units"
+        isLabelVisible
+        options={UNIT_OPTIONS}
+        value={unitSystem}
+        onChange={setUnitSystem}
+      />
+      <SegmentedControl
+        label="CSV separator"
+        isLabelVisible
+        options={SEPARATOR_OPTIONS}
+        value={csvSeparator}
+        onChange={setCsvSeparator}
+      />
+      <SegmentedControl
+        label="Theme"
+        isLabelVisible
+        options={THEME_OPTIONS}
+        value={theme}
+        onChange={setTheme}
+      />
       <Section title="Your data">
-        <ListRow icon="map-marker-path" title="Jobs and routes" onPress={() => router.navigate('/jobs')} />
-        <ListRow icon="vibrate" title="Vibration baselines" onPress={() => router.navigate('/baselines')} />
-        <ListRow icon="backup-restore" title="Backup and restore" onPress={() => router.navigate('/backup')} />
+        <ListRow
+          icon="map-marker-path"
+          title="Jobs and routes"
+          onPress={() => router.navigate('/jobs')}
+        />
+        <ListRow
+          icon="vibrate"
+          title="Vibration baselines"
+          onPress={() => router.navigate('/baselines')}
+        />
+        <ListRow
+          icon="backup-restore"
+          title="Backup and restore"
+          onPress={() => router.navigate('/backup')}
+        />
       </Section>
       <Section title="Plumbline">
-        <ListRow icon="information-outline" title="Accuracy notice" onPress={() => router.navigate('/notice')} />
-        <ListRow icon="shield-lock-outline" title="Privacy" onPress={() => router.navigate('/privacy')} />
-        <ListRow icon="cellphone-information" title="About" onPress={() => router.navigate('/about')} />
+        <ListRow
+          icon="information-outline"
+          title="Accuracy notice"
+          onPress={() => router.navigate('/notice')}
+        />
+        <ListRow
+          icon="shield-lock-outline"
+          title="Privacy"
+          onPress={() => router.navigate('/privacy')}
+        />
+        <ListRow
+          icon="cellphone-information"
+          title="About"
+          onPress={() => router.navigate('/about')}
+        />
       </Section>
     </Screen>
   );

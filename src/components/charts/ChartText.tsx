@@ -9,7 +9,11 @@ interface ChartTextProps extends Omit<TextProps, 'color'> {
 }
 
 /** Text inside a chart or gauge. */
-export const ChartText = ({ color = 'secondary', weight = 'regular', ...props }: ChartTextProps) => (
+export const ChartText = ({
+  color = 'secondary',
+  weight = 'regular',
+  ...props
+}: ChartTextProps) => (
   <SvgText
     fill={useThemeColors()[color]}
     fontFamily={FONT_FAMILIES[weight]}

@@ -11,7 +11,13 @@ export interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export const IconButton = ({ icon, label, onPress, color, isDisabled = false }: IconButtonProps) => (
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled = false,
+}: IconButtonProps) => (
   <Pressable
     role="button"
     aria-label={label}

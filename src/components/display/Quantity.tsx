@@ -45,7 +45,10 @@ export const Quantity = ({ value, fontSize, alignment = 'start' }: QuantityProps
       <AppText variant="label" color="secondary">
         {label}
       </AppText>
-      <View className="max-w-full flex-row flex-wrap items-baseline" style={{ columnGap: isDegrees ? 0 : 4 }}>
+      <View
+        className="max-w-full flex-row flex-wrap items-baseline"
+        style={{ columnGap: isDegrees ? 0 : 4 }}
+      >
         <AppText
           variant="value"
           weight={isMessage ? 'medium' : 'semibold'}

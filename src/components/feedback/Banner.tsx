@@ -26,7 +26,11 @@ export const Banner = ({ tone, title, message, icon = TONES[tone].icon }: Banner
     <Icon name={icon} size={22} color={TONES[tone].color} />
     <View className="flex-1">
       {title !== undefined && (
-        <AppText variant="label" weight="semibold" color={tone === 'info' ? 'foreground' : TONES[tone].color}>
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={tone === 'info' ? 'foreground' : TONES[tone].color}
+        >
           {title}
         </AppText>
       )}

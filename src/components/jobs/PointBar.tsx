@@ -50,9 +50,21 @@ export const PointBar = memo(function PointBar({ openToolId }: PointBarProps) {
     };
     return [
       ...(inspectionRoute ? [skipOption] : []),
-      { label: 'Choose another point', icon: 'map-marker-multiple-outline', onSelect: () => setOpenSheet('picker') },
-      { label: 'Trend and history', icon: 'chart-line', onSelect: () => router.push(`/points/${point.id}`) },
-      { label: 'Save without a point', icon: 'map-marker-off-outline', onSelect: () => selectPoint(null) },
+      {
+        label: 'Choose another point',
+        icon: 'map-marker-multiple-outline',
+        onSelect: () => setOpenSheet('picker'),
+      },
+      {
+        label: 'Trend and history',
+        icon: 'chart-line',
+        onSelect: () => router.push(`/points/${point.id}`),
+      },
+      {
+        label: 'Save without a point',
+        icon: 'map-marker-off-outline',
+        onSelect: () => selectPoint(null),
+      },
     ];
   };
 

@@ -41,7 +41,11 @@ const PointChoices = ({
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2"
+      >
         {jobs.map(({ id, name }) => (
           <Chip key={id} label={name} isSelected={id === jobId} onPress={() => setJobId(id)} />
         ))}

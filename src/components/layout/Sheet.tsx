@@ -55,7 +55,10 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
           }}
         >
           <Animated.View
-            style={[{ flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' }, slideStyle]}
+            style={[
+              { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+              slideStyle,
+            ]}
           >
             <View
               className="shrink rounded-t-3xl border-x border-t border-border bg-background"
