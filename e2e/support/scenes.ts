@@ -40,7 +40,7 @@ export const createCapture =
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${theme}-${sizeName}/${name}.png`,
-        style: '[data-testid=simulator] { display: none }',
+        style: '[data-testid=simulator], .__expo_fast_refresh { display: none !important }',
       });
     }
     await page.setViewportSize(VIEWPORTS.phone);
