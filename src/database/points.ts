@@ -46,3 +46,11 @@ export const updatePointPositions = async (
 export const deletePointRow = async (executor: SqlExecutor, id: string): Promise<void> => {
   await executor.run('DELETE FROM points WHERE id = ?', [id]);
 };
+
+export const updatePointBaseline = async (
+  executor: SqlExecutor,
+  pointId: string,
+  baselineId: string,
+): Promise<void> => {
+  await executor.run('UPDATE points SET baselineId = ? WHERE id = ?', [baselineId, pointId]);
+};

@@ -15,7 +15,7 @@ const settingsSchema = z.object({
   pressureReference: pressureReferenceSchema.nullable().catch(null),
   converterSelection: converterSelectionSchema.nullable().catch(null),
   exposureSettings: exposureSettingsSchema.catch(DEFAULT_EXPOSURE_SETTINGS),
-  vibrationDurationS: z.int().min(2).max(60).catch(10),
+  vibrationWindowS: z.int().min(2).max(60).catch(10),
   holdWhenSteady: z.boolean().catch(false),
   soundFrequencyWeighting: z.enum(FREQUENCY_WEIGHTINGS).catch('Z'),
   soundTimeWeighting: z.enum(TIME_WEIGHTINGS).catch('fast'),
