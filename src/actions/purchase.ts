@@ -1,11 +1,10 @@
 import { readSettings, writeSetting } from '@/database/settings';
-import type { Billing, Ownership, OwnershipResult } from '@/services/billing';
-import type { Database } from '@/services/database';
-import type { Network } from '@/services/network';
+import type { Ownership, OwnershipResult } from '@/services/billing';
+import type { Services } from '@/services/services';
 import { useNetworkStore } from '@/stores/network.store';
 import { type BillingRequest, usePurchaseStore } from '@/stores/purchase.store';
 
-type PurchaseServices = { billing: Billing; database: Database; network: Network };
+type PurchaseServices = Pick<Services, 'billing' | 'database' | 'network'>;
 
 const BILLING_TIMEOUT_MS = 15_000;
 const ENTITLEMENT_KEY = 'adsRemoved';
@@ -77,7 +76,7 @@ const startRequest = (operation: BillingRequest['operation'], send: () => void):
 
 /**
  * Call once after the migrations. Reads the cached entitlement, follows the network state and
- * purchase events, and queries the store on each new connection. Returns the function that stops it.
+ * purchase events, and queries the store on each new connection. Returns its stop function.
  */
 export const startPurchaseMonitor = (services: PurchaseServices): (() => void) => {
   // After a failed read the ownership stays null, which shows no ads, until the store answers.
@@ -102,12 +101,12 @@ export const startPurchaseMonitor = (services: PurchaseServices): (() => void) =
   };
 };
 
-export const loadPrice = async ({ billing }: Pick<PurchaseServices, 'billing'>): Promise<void> => {
+export const loadPrice = async ({ billing }: Pick<Services, 'billing'>): Promise<void> => {
   const price = await billing.getPrice();
   if (price !== null) usePurchaseStore.setState({ price });
 };
 
-export const purchaseAdRemoval = ({ billing }: Pick<PurchaseServices, 'billing'>): void =>
+export const purchaseAdRemoval = ({ billing }: Pick<Services, 'billing'>): void =>
   startRequest('purchase', () => billing.requestPurchase());
 
 export const restorePurchase = (services: PurchaseServices): void =>
