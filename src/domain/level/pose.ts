@@ -28,6 +28,14 @@ const EDGE_AXES: Record<EdgePose, { up: Vector3; right: Vector3 }> = {
   bottomEdge: { up: { x: 0, y: 1, z: 0 }, right: { x: 1, y: 0, z: 0 } },
 };
 
+/** Counter-clockwise, from upright. */
+export const QUARTER_TURNS_BY_POSE: Record<EdgePose, number> = {
+  bottomEdge: 0,
+  leftEdge: 1,
+  topEdge: 2,
+  rightEdge: 3,
+};
+
 // Each pair of thresholds differs by 5°, so that noise cannot alternate two poses.
 const ENTER_EDGE_LEAN_DEG = 15;
 const LEAVE_EDGE_LEAN_DEG = 20;

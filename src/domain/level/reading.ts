@@ -1,5 +1,6 @@
 import { type Calibrations, selectCalibrations } from '@/domain/calibration/calibrations';
 import type { Calibration, MeasurementDraft } from '@/domain/measurements/measurement';
+import { rotateToScreenAxes } from '@/domain/screenAxes';
 import type { Vector3 } from '@/domain/vector';
 
 import { toRadians } from './geometry';
@@ -40,6 +41,7 @@ export interface LevelReading {
   up: Vector3;
   values: LevelValues;
   stability: Stability;
+  screenQuarterTurns: number;
   field: FieldEstimate | null;
   calibrationSnapshot: Calibration[];
 }
@@ -84,20 +86,24 @@ const computeHeadingValues = (gravity: Vector3, field: Vector3, pose: Pose): Lev
 };
 
 export const computeLevelReading = (
-  { gravity, stability }: GravityEstimate,
+  { gravity, stability, screenQuarterTurns }: GravityEstimate,
   field: FieldEstimate | null,
   pose: Pose,
   calibrations: Calibrations,
 ): LevelReading => {
-  const up = applyZero(gravity, pose, calibrations);
+  const toScreenAxes = (vector: Vector3): Vector3 => rotateToScreenAxes(vector, screenQuarterTurns);
+  const zeroedUp = applyZero(gravity, pose, calibrations);
+  // The axes of an edge pose are the viewer's already.
+  const up = isEdgePose(pose) ? zeroedUp : toScreenAxes(zeroedUp);
   return {
     pose,
     up,
     values: {
       ...computeAngleValues(up, pose),
-      ...(field && computeHeadingValues(gravity, field.field, pose)),
+      ...(field && computeHeadingValues(toScreenAxes(gravity), toScreenAxes(field.field), pose)),
     },
     stability,
+    screenQuarterTurns,
     field,
     calibrationSnapshot: selectCalibrations(calibrations, getZeroKeys(pose)),
   };

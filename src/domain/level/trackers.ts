@@ -1,3 +1,4 @@
+import { rotateToScreenAxes } from '@/domain/screenAxes';
 import type { VectorSample } from '@/domain/sensors';
 import { createMovingWindow } from '@/domain/signal/smoothing';
 import { STANDARD_GRAVITY_MPS2, type Vector3 } from '@/domain/vector';
@@ -16,12 +17,14 @@ const MIN_GRAVITY_MPS2 = STANDARD_GRAVITY_MPS2 / 2;
 export type Stability = 'steady' | 'settling' | 'moving';
 
 export interface GravityEstimate {
-  /** Smoothed, in device axes, with no zero applied. */
+  /** Smoothed, in the hardware's axes, with no zero applied. */
   gravity: Vector3;
   stability: Stability;
+  screenQuarterTurns: number;
 }
 
 export interface FieldEstimate {
+  /** Smoothed, in the hardware's axes. */
   field: Vector3;
   strengthUt: number;
   isDisturbed: boolean;
@@ -32,6 +35,10 @@ interface Tracker<Estimate> {
   /** Null until a usable sample has arrived. */
   read(): Estimate | null;
 }
+
+/** A zero describes the hardware, so it must not follow a tablet's screen as that rotates. */
+const toHardwareAxes = (sample: VectorSample): Vector3 =>
+  rotateToScreenAxes(sample, (4 - (sample.screenQuarterTurns ?? 0)) % 4);
 
 /** Averaging vectors, not angles, avoids the discontinuity between 359° and 0°. */
 const createVectorWindow = (durationS: number) => {
@@ -54,6 +61,7 @@ export const createGravityTracker = (): Tracker<GravityEstimate> => {
   const accelerationWindow = createVectorWindow(SMOOTHING_DURATION_S);
   const directionWindow = createVectorWindow(STABILITY_DURATION_S);
   let gravity: Vector3 | null = null;
+  let screenQuarterTurns = 0;
 
   const getStability = (): Stability => {
     // For small angles the distance between unit vectors equals the angle in radians.
@@ -64,7 +72,8 @@ export const createGravityTracker = (): Tracker<GravityEstimate> => {
 
   return {
     append: (sample) => {
-      accelerationWindow.addSample(sample.timestampS, sample);
+      screenQuarterTurns = sample.screenQuarterTurns ?? 0;
+      accelerationWindow.addSample(sample.timestampS, toHardwareAxes(sample));
       const mean = accelerationWindow.getMean();
       gravity = mean && computeLength(mean) >= MIN_GRAVITY_MPS2 ? mean : null;
       // The mean of the first few samples is noisy, and would count as movement.
@@ -72,7 +81,7 @@ export const createGravityTracker = (): Tracker<GravityEstimate> => {
         directionWindow.addSample(sample.timestampS, normalizeVector(gravity));
       }
     },
-    read: () => gravity && { gravity, stability: getStability() },
+    read: () => gravity && { gravity, stability: getStability(), screenQuarterTurns },
   };
 };
 
@@ -85,7 +94,7 @@ export const createFieldTracker = (): Tracker<FieldEstimate> => {
   return {
     append: (sample) => {
       const strengthUt = computeLength(sample);
-      fieldWindow.addSample(sample.timestampS, sample);
+      fieldWindow.addSample(sample.timestampS, toHardwareAxes(sample));
       strengthWindow.addSample(sample.timestampS, strengthUt);
       monitor.addStrength(sample.timestampS, strengthUt);
     },
