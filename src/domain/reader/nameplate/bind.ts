@@ -80,9 +80,11 @@ const bindAttachedAndRepeatedUnits = (tokens: readonly Token[], bindings: Bindin
       tokens[index - 2]?.type !== 'number' &&
       isSameQuantity(heading.units[0], unit.units[0]);
     // In "kW 7.5 HP 10", the second unit heads the next number.
-    const headsNextNumber = tokens[index + 2]?.type === 'number' && tokens[index + 3]?.type !== 'unit';
+    const headsNextNumber =
+      tokens[index + 2]?.type === 'number' && tokens[index + 3]?.type !== 'unit';
     const repeatsUnit = hasHeading && heading.units[0].symbol === unit.units[0].symbol;
-    const isRepeated = hasHeading && !headsNextNumber && (repeatsUnit || tokens[index + 2]?.type !== 'number');
+    const isRepeated =
+      hasHeading && !headsNextNumber && (repeatsUnit || tokens[index + 2]?.type !== 'number');
     if (!unit.isAttached && !isRepeated) return;
     const units = hasHeading ? [{ ...unit.units[0], name: heading.units[0].name }] : unit.units;
     bindings.set(number, { units, suffixRegion: unit.region }).set(unit, {});
@@ -95,7 +97,8 @@ const bindRuns = (tokens: readonly Token[], bindings: Bindings, isOneLine: boole
     // In "EFF 91.7 RPM 1770", the first number belongs to the qualifier.
     const isAfterQualifier = tokens[tokens.indexOf(run[0]) - 1]?.type === 'qualifier';
     if (run.length % 2 === 0) bindPairs(run, bindings, isOneLine);
-    else if (run[0].type === 'number' && isAfterQualifier) bindPairs(run.slice(1), bindings, isOneLine);
+    else if (run[0].type === 'number' && isAfterQualifier)
+      bindPairs(run.slice(1), bindings, isOneLine);
     else if (!isOneLine) bindNearestUnits(run, bindings);
   }
 };

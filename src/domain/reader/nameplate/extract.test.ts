@@ -8,7 +8,9 @@ const extractFields = (text, slope = 0) =>
   extractPlateContent(layOutText(text, slope)).suggestions.map((suggestion) => {
     const { kind, name, warning } = suggestion;
     const content =
-      kind === 'text' ? [`"${suggestion.text}"`] : [suggestion.candidates.join(' or '), suggestion.unit];
+      kind === 'text'
+        ? [`"${suggestion.text}"`]
+        : [suggestion.candidates.join(' or '), suggestion.unit];
     return [`${name}:`, ...content, warning && `(${warning})`].filter(Boolean).join(' ');
   });
 
@@ -221,17 +223,28 @@ describe('extractPlateContent', () => {
 
   it('returns finite values and regions for any text', () => {
     const fragment = fc.oneof(
-      fc.constantFrom(...'0159.,-/( )OlSΔYVAm%"\n'.split(''), 'kW', 'HP', 'S/N', 'Q', '  ', '\u00a0'),
+      fc.constantFrom(
+        ...'0159.,-/( )OlSΔYVAm%"\n'.split(''),
+        'kW',
+        'HP',
+        'S/N',
+        'Q',
+        '  ',
+        '\u00a0',
+      ),
       fc.string({ unit: 'grapheme', maxLength: 2 }),
     );
-    const property = fc.property(fc.array(fragment, { maxLength: 40, size: 'max' }), (fragments) => {
-      const { suggestions } = extractPlateContent(layOutText(fragments.join('')));
-      const numbers = suggestions.flatMap(({ region, candidates = [] }) => [
-        ...Object.values(region),
-        ...candidates,
-      ]);
-      expect(numbers.filter((number) => !Number.isFinite(number))).toEqual([]);
-    });
+    const property = fc.property(
+      fc.array(fragment, { maxLength: 40, size: 'max' }),
+      (fragments) => {
+        const { suggestions } = extractPlateContent(layOutText(fragments.join('')));
+        const numbers = suggestions.flatMap(({ region, candidates = [] }) => [
+          ...Object.values(region),
+          ...candidates,
+        ]);
+        expect(numbers.filter((number) => !Number.isFinite(number))).toEqual([]);
+      },
+    );
     fc.assert(property, { seed: 6, numRuns: 2000 });
   });
 });

@@ -124,5 +124,8 @@ export const matchSpacedNumber = (text: string, partIndex: 0 | -1): NumberMatch 
   const matchedText = SPACED_NUMBER.exec(text)?.[0];
   if (!matchedText) return null;
   const partText = matchedText.split(' ').at(partIndex) ?? '';
-  return createSingleMatch([...listCandidates(matchedText), ...listCandidates(partText)], matchedText);
+  return createSingleMatch(
+    [...listCandidates(matchedText), ...listCandidates(partText)],
+    matchedText,
+  );
 };

@@ -52,7 +52,11 @@ const FRACTION_SYMBOLS = ['hp', 'in'];
 
 /** Replaces typographic variants one for one, so that offsets stay valid. */
 const normalizeText = (text: string): string =>
-  text.replace(/[−–—‐]/g, '-').replace(/[∆△]/g, 'Δ').replace(/’/g, "'").replace(/\s/g, ' ');
+  text
+    .replace(/[−–—‐]/g, '-')
+    .replace(/[∆△]/g, 'Δ')
+    .replace(/’/g, "'")
+    .replace(/\s/g, ' ');
 
 const findPattern = <Entry extends { pattern: RegExp }>(
   entries: readonly Entry[],
@@ -71,15 +75,17 @@ const startsField = (text: string): boolean => {
   const unit = matchUnit(text);
   return Boolean(
     findPattern([...TEXT_LABELS, ...CODES], text) ??
-      (number && matchUnitAfter(text, number.length)) ??
-      (unit && unit.length > 1 && matchNumbers(text.slice(unit.length).trimStart())) ??
-      PHASE_COUNT.exec(text),
+    (number && matchUnitAfter(text, number.length)) ??
+    (unit && unit.length > 1 && matchNumbers(text.slice(unit.length).trimStart())) ??
+    PHASE_COUNT.exec(text),
   );
 };
 
 const matchLabelValue = ({ valuePattern }: TextLabel, text: string): string => {
   if (valuePattern) return valuePattern.exec(text)?.[0] ?? '';
-  const nextField = [...text.matchAll(/ /g)].find(({ index }) => startsField(text.slice(index + 1)));
+  const nextField = [...text.matchAll(/ /g)].find(({ index }) =>
+    startsField(text.slice(index + 1)),
+  );
   return text.slice(0, nextField?.index);
 };
 
@@ -92,7 +98,11 @@ const matchLabelledText: Matcher = ({ text, getRegion }) => {
   const length = start + value.length;
   const region = getRegion(start, length);
   const { name } = label.entry;
-  return { type: 'field', length, suggestion: { kind: 'text', name, text: value, region, warning: null } };
+  return {
+    type: 'field',
+    length,
+    suggestion: { kind: 'text', name, text: value, region, warning: null },
+  };
 };
 
 const matchCode: Matcher = ({ text, getRegion }) => {
