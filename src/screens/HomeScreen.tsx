@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import type { IconButtonProps } from '@/components/controls/IconButton';
 import { LatestEntry } from '@/components/home/LatestEntry';
 import { ToolGrid } from '@/components/home/ToolGrid';
@@ -17,7 +18,7 @@ const HEADER_LINKS: IconButtonProps[] = [
 ];
 
 export const HomeScreen = () => (
-  <Screen title="Plumbline" leadingAction={null} actions={HEADER_LINKS}>
+  <Screen title="Plumbline" leadingAction={null} actions={HEADER_LINKS} footer={<AdSlot />}>
     <ToolGrid />
     <LatestEntry />
   </Screen>

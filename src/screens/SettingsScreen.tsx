@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { Screen } from '@/components/layout/Screen';
+import { PurchaseSection } from '@/components/purchase/PurchaseSection';
 import { useSetting } from '@/hooks/useSetting';
 
 const UNIT_OPTIONS = [
@@ -66,6 +67,7 @@ export const SettingsScreen = () => {
           onPress={() => router.navigate('/backup')}
         />
       </Section>
+      <PurchaseSection />
       <Section title="Plumbline">
         <ListRow
           icon="information-outline"
