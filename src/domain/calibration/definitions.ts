@@ -9,6 +9,8 @@ export const MAX_ZERO_DEG = 15;
 
 interface CalibrationDefinition {
   label: string;
+  /** What the value does, for the user. */
+  purpose: string;
   /** '' for a ratio. */
   unit: string;
   min: number;
@@ -20,6 +22,7 @@ interface CalibrationDefinition {
 
 const defineZero = (label: string): CalibrationDefinition => ({
   label,
+  purpose: 'What the phone reads, before correction, on a surface that should read 0°.',
   unit: '°',
   min: -MAX_ZERO_DEG,
   max: MAX_ZERO_DEG,
@@ -30,6 +33,7 @@ const defineZero = (label: string): CalibrationDefinition => ({
 export const CALIBRATION_DEFINITIONS: Record<CalibrationKey, CalibrationDefinition> = {
   luxFactor: {
     label: 'Lux factor',
+    purpose: 'The light sensor’s reading is multiplied by this factor.',
     unit: '',
     min: 0.2,
     max: 5,
@@ -38,6 +42,7 @@ export const CALIBRATION_DEFINITIONS: Record<CalibrationKey, CalibrationDefiniti
   },
   splOffsetDb: {
     label: 'SPL offset',
+    purpose: 'This offset is added to the level in dBFS to estimate dB SPL.',
     unit: 'dB',
     min: 0,
     max: 140,
@@ -46,6 +51,8 @@ export const CALIBRATION_DEFINITIONS: Record<CalibrationKey, CalibrationDefiniti
   },
   rulerScale: {
     label: 'Ruler scale',
+    purpose:
+      'The ruler is drawn longer or shorter by this factor. Raise it when objects measure too long.',
     unit: '',
     min: 0.8,
     max: 1.2,
@@ -54,6 +61,8 @@ export const CALIBRATION_DEFINITIONS: Record<CalibrationKey, CalibrationDefiniti
   },
   screenDiagonalIn: {
     label: 'Screen diagonal',
+    purpose:
+      'From the phone’s specifications. It replaces the pixel density that the phone reports. Changing it resets the ruler scale.',
     unit: 'in',
     min: 3,
     max: 16,
@@ -103,6 +112,16 @@ export const validateCalibration = (
   isCalibrationInRange(key, value)
     ? null
     : `Enter ${CALIBRATION_DEFINITIONS[key].nounPhrase} ${formatCalibrationRange(key, separator)}.`;
+
+/** `validateCalibration` for a value that the app computed from a comparison. */
+export const validateDerivedCalibration = (
+  key: CalibrationKey,
+  value: number,
+  separator: DecimalSeparator,
+): string | null =>
+  isCalibrationInRange(key, value)
+    ? null
+    : `That gives ${CALIBRATION_DEFINITIONS[key].nounPhrase} of ${formatCalibration(key, value, separator)}. It must be ${formatCalibrationRange(key, separator)}.`;
 
 /** "×1.050", "94.0 dB" or "+0.40°" */
 export const formatCalibration = (
