@@ -1,3 +1,4 @@
+import type { VectorSample } from '@/domain/sensors';
 import { estimateMedian } from '@/domain/signal/median';
 
 /** Accelerometer samples in m/s², with or without gravity, in order of arrival. */
@@ -22,6 +23,17 @@ export interface IndexRange {
 
 /** An interval longer than this many sample periods is a gap, which is never interpolated. */
 export const MIN_GAP_PERIODS = 8;
+
+export const createRecording = (samples: VectorSample[]): VibrationRecording => {
+  const readColumn = (key: 'timestampS' | 'x' | 'y' | 'z'): Float64Array =>
+    new Float64Array(samples.map((sample) => sample[key]));
+  return {
+    timestampsS: readColumn('timestampS'),
+    x: readColumn('x'),
+    y: readColumn('y'),
+    z: readColumn('z'),
+  };
+};
 
 /** Returns views, not copies. */
 export const sliceSignal = ({ timesS, axes }: Signal, { start, end }: IndexRange): Signal => ({
