@@ -6,6 +6,7 @@ import {
 } from '@/database/baselines';
 import { updatePointBaseline } from '@/database/points';
 import { InputError } from '@/domain/errors';
+import { validateNames } from '@/domain/jobs/names';
 import type { VibrationAnalysis } from '@/domain/vibration/analysis';
 import type { Baseline } from '@/domain/vibration/baseline';
 import { MAX_BASELINE_NAME_LENGTH } from '@/domain/vibration/baseline';
@@ -13,15 +14,11 @@ import type { SqlExecutor } from '@/services/database';
 import type { Services } from '@/services/services';
 import { markDataChanged } from '@/stores/data.store';
 
+import { runJobTransaction } from './jobTransaction';
+
 /** Returns the name without surplus spaces, or throws an InputError. */
 const validateName = async (executor: SqlExecutor, text: string, id: string): Promise<string> => {
-  const name = text.replace(/\s+/g, ' ').trim();
-  if (name.length === 0 || name.length > MAX_BASELINE_NAME_LENGTH) {
-    throw new InputError(
-      `name must have 1 to ${MAX_BASELINE_NAME_LENGTH} characters, received ${name.length}`,
-      name ? `Shorten the name to ${MAX_BASELINE_NAME_LENGTH} characters.` : 'Enter a name.',
-    );
-  }
+  const [name] = validateNames([text], MAX_BASELINE_NAME_LENGTH, []);
   if (await isBaselineNameInUse(executor, name, id)) {
     throw new InputError(
       `name must be unique, received "${name}"`,
@@ -33,7 +30,7 @@ const validateName = async (executor: SqlExecutor, text: string, id: string): Pr
 
 /** Stores the recording as a baseline, and makes it the baseline of `pointId` if one is given. */
 export const createBaseline = async (
-  { database, system }: Pick<Services, 'database' | 'system'>,
+  services: Pick<Services, 'database' | 'system'>,
   nameText: string,
   analysis: VibrationAnalysis,
   pointId: string | null,
@@ -46,8 +43,8 @@ export const createBaseline = async (
     );
   }
 
-  const id = system.createId();
-  const createdBaseline = await database.transaction(async (executor) => {
+  const id = services.system.createId();
+  return runJobTransaction(services, async (executor) => {
     const baseline: Baseline = {
       id,
       name: await validateName(executor, nameText, id),
@@ -63,8 +60,6 @@ export const createBaseline = async (
     if (pointId !== null) await updatePointBaseline(executor, pointId, id);
     return baseline;
   });
-  markDataChanged();
-  return createdBaseline;
 };
 
 export const renameBaseline = async (

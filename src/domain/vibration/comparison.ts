@@ -13,11 +13,14 @@ export interface BaselineComparison {
   isRateDifferent: boolean;
 }
 
+export const computeRmsChangePercent = (rmsMps2: number, baselineRmsMps2: number): number | null =>
+  baselineRmsMps2 > 0 ? 100 * (rmsMps2 / baselineRmsMps2 - 1) : null;
+
 export const compareWithBaseline = (
   { rmsMps2, dominantHz, sampleRateHz }: VibrationAnalysis,
   baseline: BaselineSnapshot,
 ): BaselineComparison => ({
-  rmsChangePercent: baseline.rmsMps2 > 0 ? 100 * (rmsMps2 / baseline.rmsMps2 - 1) : null,
+  rmsChangePercent: computeRmsChangePercent(rmsMps2, baseline.rmsMps2),
   frequencyShiftHz:
     dominantHz === null || baseline.dominantHz === null ? null : dominantHz - baseline.dominantHz,
   isRateDifferent:

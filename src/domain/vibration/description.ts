@@ -1,3 +1,4 @@
+import type { BaselineSnapshot } from '@/domain/measurements/measurement';
 import type {
   FlagDescription,
   FormattedValue,
@@ -89,26 +90,31 @@ const formatValue: ToolDescription['formatValue'] = (
   };
 };
 
-/** A missing value gives a dash with no unit. */
 export const formatVibrationValue = (
   name: VibrationValueName,
-  value: number | null,
+  value: number,
   preferences: DisplayPreferences,
-): FormattedValue => {
-  const { label, unit } = VIBRATION_VALUES[name];
-  return value === null
-    ? { label, text: MISSING_VALUE, unit: '' }
-    : formatValue(name, value, unit, preferences);
-};
+): FormattedValue => formatValue(name, value, VIBRATION_VALUES[name].unit, preferences);
 
-/** "24.7 Hz" */
+/** "24.7 Hz", or a dash for a missing value. */
 export const formatVibrationText = (
   name: VibrationValueName,
   value: number | null,
   preferences: DisplayPreferences,
 ): string => {
+  if (value === null) return MISSING_VALUE;
   const { text, unit } = formatVibrationValue(name, value, preferences);
   return joinUnit(text, unit);
+};
+
+/** "0.600 m/s² at 24.7 Hz" */
+export const summarizeBaseline = (
+  { rmsMps2, dominantHz }: BaselineSnapshot,
+  preferences: DisplayPreferences,
+): string => {
+  const rms = formatVibrationText('rms', rmsMps2, preferences);
+  if (dominantHz === null) return rms;
+  return `${rms} at ${formatVibrationText('dominantFrequency', dominantHz, preferences)}`;
 };
 
 export const vibrationDescription: ToolDescription = {

@@ -130,5 +130,6 @@ export const reduceSpectrum = (
   for (const { frequencyHz, rmsMps2 } of peaks) {
     amplitudesMps2[Math.min(Math.round(frequencyHz / stepHz), maxPowers.length - 1)] = rmsMps2;
   }
-  return { stepHz, amplitudesMps2 };
+  // Four digits keep a stored baseline small.
+  return { stepHz, amplitudesMps2: amplitudesMps2.map((value) => Number(value.toPrecision(4))) };
 };

@@ -1,0 +1,1 @@
+export { BaselinesScreen as default } from '@/screens/BaselinesScreen';

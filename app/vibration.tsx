@@ -1,0 +1,1 @@
+export { VibrationScreen as default } from '@/screens/VibrationScreen';

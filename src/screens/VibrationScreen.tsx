@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { NoteSheet } from '@/components/log/NoteSheet';
+import { ToolLayout } from '@/components/tools/ToolLayout';
+import { BaselineNameSheet } from '@/components/vibration/BaselineNameSheet';
+import { CompareSheet } from '@/components/vibration/CompareSheet';
+import { createVibrationControls, type VibrationSheet } from '@/components/vibration/controls';
+import { listVibrationStatuses } from '@/components/vibration/statuses';
+import { VibrationContent } from '@/components/vibration/VibrationContent';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
+import { useSetting } from '@/hooks/useSetting';
+import { useVibrationSession } from '@/hooks/vibration/useVibrationSession';
+
+export const VibrationScreen = () => {
+  const preferences = useDisplayPreferences();
+  const [windowS] = useSetting('vibrationWindowS');
+  const session = useVibrationSession(windowS);
+  const [openSheet, setOpenSheet] = useState<VibrationSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const { state, baseline } = session;
+  const isRunning = state.status === 'countdown' || state.status === 'recording';
+  useBackHandler(isRunning ? session.reset : null);
+
+  return (
+    <ToolLayout
+      toolId="vibration"
+      actions={[
+        {
+          icon: 'playlist-edit',
+          label: 'Baselines',
+          isDisabled: isRunning,
+          onPress: () => router.push('/baselines'),
+        },
+      ]}
+      statuses={listVibrationStatuses(state, baseline, windowS, preferences)}
+      controls={createVibrationControls(session, setOpenSheet)}
+    >
+      <VibrationContent session={session} onOpenSheet={setOpenSheet} />
+      {openSheet === 'note' && (
+        <NoteSheet note={session.note} onSubmit={session.setNote} onClose={closeSheet} />
+      )}
+      {openSheet === 'compare' && (
+        <CompareSheet
+          selectedId={baseline?.id ?? null}
+          onSelect={session.chooseBaseline}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'baselineName' && (
+        <BaselineNameSheet
+          title="Set as baseline"
+          initialName={session.suggestedBaselineName}
+          onSubmit={session.setAsBaseline}
+          onClose={closeSheet}
+        />
+      )}
+    </ToolLayout>
+  );
+};
