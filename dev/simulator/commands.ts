@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { chooseBrowserFile } from '../browser/files';
 import { loadAccelerometerReplay } from '../fakes/accelerometer';
 import { loadMicrophoneReplay } from '../fakes/microphone';
+import { loadSampleJob } from '../sampleData/sampleJob';
 
 export interface Command {
   label: string;
@@ -30,4 +31,12 @@ const REPLAY_COMMANDS = [
   createReplayCommand('Replay a WAV file', loadMicrophoneReplay),
 ];
 
-export const COMMANDS: Command[] = [...(Platform.OS === 'web' ? REPLAY_COMMANDS : [])];
+export const COMMANDS: Command[] = [
+  {
+    label: 'Load sample data',
+    run: async (services) => {
+      await loadSampleJob(services);
+      return 'Sample data loaded';
+    },
+  },
+  ...(Platform.OS === 'web' ? REPLAY_COMMANDS : [])];

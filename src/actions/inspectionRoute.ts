@@ -6,7 +6,7 @@ import {
   writeInspectionRouteStep,
 } from '@/database/inspectionRoutes';
 import { InputError } from '@/domain/errors';
-import { findNextPoint, isRouteInProgress } from '@/domain/jobs/inspectionRoute';
+import { findNextPoint, findResumePoint, isRouteInProgress } from '@/domain/jobs/inspectionRoute';
 import type { Point } from '@/domain/jobs/job';
 import type { SqlExecutor } from '@/services/database';
 import type { Services } from '@/services/services';
@@ -15,17 +15,6 @@ import { runJobTransaction } from './jobTransaction';
 
 type RouteServices = Pick<Services, 'database'>;
 
-const activateNextPoint = async (
-  executor: SqlExecutor,
-  jobId: string,
-  currentPointId: string | null,
-): Promise<Point | null> => {
-  const route = await getInspectionRoute(executor, jobId);
-  const nextPoint = route && findNextPoint(route, currentPointId);
-  await writeActivePointId(executor, nextPoint?.id ?? null);
-  return nextPoint;
-};
-
 /** Records `point` as saved, or as skipped when `measurementId` is null, and moves on. */
 export const completeRouteStep = async (
   executor: SqlExecutor,
@@ -33,27 +22,27 @@ export const completeRouteStep = async (
   measurementId: string | null,
 ): Promise<void> => {
   await writeInspectionRouteStep(executor, point, measurementId);
-  await activateNextPoint(executor, point.jobId, point.id);
+  const route = await getInspectionRoute(executor, point.jobId);
+  const nextPoint = route && findNextPoint(route, point.id);
+  await writeActivePointId(executor, nextPoint?.id ?? null);
 };
 
 /** Continues the job's route if one is in progress, else starts one. Returns the point to measure. */
 export const startOrResumeRoute = (services: RouteServices, jobId: string): Promise<Point> =>
   runJobTransaction(services, async (executor) => {
-    const activePoint = await getActivePoint(executor);
-    const pendingActiveStep = activePoint?.inspectionRoute?.steps.find(
-      ({ point, status }) => point.id === activePoint.point.id && status === 'pending',
-    );
-    if (pendingActiveStep?.point.jobId === jobId) return pendingActiveStep.point;
-
-    if (!isRouteInProgress(await getInspectionRoute(executor, jobId))) {
+    const isResuming = isRouteInProgress(await getInspectionRoute(executor, jobId));
+    if (!isResuming) {
       await deleteInspectionRoute(executor, jobId);
       await insertInspectionRoute(executor, jobId, new Date().toISOString());
     }
-    const nextPoint = await activateNextPoint(executor, jobId, null);
-    if (nextPoint === null) {
+    const route = await getInspectionRoute(executor, jobId);
+    const activePoint = isResuming ? await getActivePoint(executor) : null;
+    const point = route && findResumePoint(route, activePoint?.point.id ?? null);
+    if (point === null) {
       throw new InputError(`Job "${jobId}" has no points`, 'Add a point to this job first.');
     }
-    return nextPoint;
+    await writeActivePointId(executor, point.id);
+    return point;
   });
 
 export const skipRoutePoint = (services: RouteServices, point: Point): Promise<void> =>

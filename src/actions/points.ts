@@ -70,8 +70,18 @@ export const updatePoint = (
     await updatePointRow(executor, updatedPoint);
   });
 
-export const reorderPoints = (services: PointServices, pointIds: string[]): Promise<void> =>
-  runJobTransaction(services, (executor) => updatePointPositions(executor, pointIds));
+/** Moves `point` to the index that the point with `targetPointId` has now. */
+export const movePoint = (
+  services: PointServices,
+  point: Point,
+  targetPointId: string,
+): Promise<void> =>
+  runJobTransaction(services, async (executor) => {
+    const pointIds = (await listPoints(executor, point.jobId)).map(({ id }) => id);
+    const reorderedIds = pointIds.filter((id) => id !== point.id);
+    reorderedIds.splice(pointIds.indexOf(targetPointId), 0, point.id);
+    await updatePointPositions(executor, reorderedIds);
+  });
 
 export const deletePoint = (services: PointServices, pointId: string): Promise<void> =>
   runJobTransaction(services, (executor) => deletePointRow(executor, pointId));

@@ -7,21 +7,11 @@ import type { Services } from '@/services/services';
 import { completeRouteStep } from './inspectionRoute';
 import { runJobTransaction } from './jobTransaction';
 
-// JSON would store NaN and Infinity as null.
-const assertFiniteValues = (values: MeasurementDraft['values']): void => {
-  for (const [name, value] of Object.entries(values)) {
-    if (!Number.isFinite(value)) {
-      throw new RangeError(`values.${name} must be finite, received ${value}`);
-    }
-  }
-};
-
 /** Adds `draft` to the log under the active point, and moves that point's route on. */
 export const saveMeasurement = async (
   services: Pick<Services, 'database' | 'system'>,
   draft: MeasurementDraft,
 ): Promise<Measurement> => {
-  assertFiniteValues(draft.values);
   const calibrationSnapshot = draft.calibrationSnapshot ?? [];
   const takenAt = draft.takenAt ?? new Date().toISOString();
 

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 
 import { AdSlot } from '@/components/ads/AdSlot';
 import type { IconButtonProps } from '@/components/controls/IconButton';
+import { CurrentJobCard } from '@/components/home/CurrentJobCard';
+import { JobsLink } from '@/components/home/JobsLink';
 import { LatestEntry } from '@/components/home/LatestEntry';
 import { ToolGrid } from '@/components/home/ToolGrid';
 import { Screen } from '@/components/layout/Screen';
@@ -19,7 +21,9 @@ const HEADER_LINKS: IconButtonProps[] = [
 
 export const HomeScreen = () => (
   <Screen title="Plumbline" leadingAction={null} actions={HEADER_LINKS} footer={<AdSlot />}>
+    <CurrentJobCard />
     <ToolGrid />
     <LatestEntry />
+    <JobsLink />
   </Screen>
 );

@@ -1,7 +1,8 @@
-import { format, isToday } from 'date-fns';
+import { isToday } from 'date-fns';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 
+import { formatEntryDay } from '@/components/log/entryDates';
 import { MeasurementRow } from '@/components/log/MeasurementRow';
 import { getLatestLogEntry } from '@/database/log';
 import { useQuery } from '@/hooks/useQuery';
@@ -17,7 +18,7 @@ export const LatestEntry = () => {
     <MeasurementRow
       measurement={measurement}
       prefix={pointName === null ? 'Latest' : `Latest · ${pointName}`}
-      timeText={format(measurement.takenAt, isToday(measurement.takenAt) ? 'HH:mm' : 'd MMM')}
+      timeText={isToday(measurement.takenAt) ? undefined : formatEntryDay(measurement.takenAt)}
       onPress={() => router.navigate(`/log/${measurement.id}`)}
     />
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { TextField } from '@/components/controls/TextField';
+import { countCharacters, describeExcessLength } from '@/domain/text/length';
 
 import { FormSheet } from './FormSheet';
 
@@ -32,14 +33,13 @@ export const TextSheet = ({
 }: TextSheetProps) => {
   const [text, setText] = useState(initialText);
   const trimmedText = text.trim();
-  const characterCount = [...trimmedText].length;
-  const isTooLong = characterCount > maxLength;
+  const errorMessage = describeExcessLength(trimmedText, maxLength);
 
   return (
     <FormSheet
       {...sheetProps}
       hasUnsavedInput={text !== initialText}
-      isSubmitDisabled={isTooLong || (isRequired && characterCount === 0)}
+      isSubmitDisabled={errorMessage !== null || (isRequired && trimmedText === '')}
       onSubmit={() => onSubmit(trimmedText)}
     >
       <TextField
@@ -49,10 +49,8 @@ export const TextSheet = ({
         placeholder={placeholder}
         multiline={isMultiline}
         autoFocus
-        hint={`${characterCount} of ${maxLength} characters`}
-        errorMessage={
-          isTooLong ? `Use at most ${maxLength} characters. This has ${characterCount}.` : null
-        }
+        hint={`${countCharacters(trimmedText)} of ${maxLength} characters`}
+        errorMessage={errorMessage}
       />
     </FormSheet>
   );

@@ -20,12 +20,20 @@ export const countSteps = ({ steps }: InspectionRoute, status: StepStatus): numb
 /** The first pending point after `currentPointId`, wrapping to the start; null when none is left. */
 export const findNextPoint = (
   { steps }: InspectionRoute,
-  currentPointId: string | null = null,
+  currentPointId: string | null,
 ): Point | null => {
   const startIndex = steps.findIndex(({ point }) => point.id === currentPointId) + 1;
   const orderedSteps = [...steps.slice(startIndex), ...steps.slice(0, startIndex)];
   return orderedSteps.find(({ status }) => status === 'pending')?.point ?? null;
 };
+
+/** Where the route continues: at the active point while that is pending, else at the next one. */
+export const findResumePoint = (
+  route: InspectionRoute,
+  activePointId: string | null,
+): Point | null =>
+  route.steps.find(({ point, status }) => point.id === activePointId && status === 'pending')
+    ?.point ?? findNextPoint(route, activePointId);
 
 export const isRouteInProgress = (route: InspectionRoute | null): route is InspectionRoute =>
   route !== null && countSteps(route, 'pending') > 0;

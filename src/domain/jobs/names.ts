@@ -1,5 +1,6 @@
 import { InputError } from '@/domain/errors';
 import { foldForSearch } from '@/domain/text/fold';
+import { countCharacters } from '@/domain/text/length';
 
 export const MAX_POINTS_PER_JOB = 500;
 
@@ -10,7 +11,7 @@ const LIST_MARKER_PATTERN = /^\s*(?:[-–•*·]|\d{1,3}[.)])\s+(?=\S)/;
 const normalizeName = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
 const assertNameLength = (name: string, maxLength: number): void => {
-  const length = [...name].length;
+  const length = countCharacters(name);
   if (length === 0) throw new InputError('name must not be empty', 'Enter a name.');
   if (length > maxLength) {
     throw new InputError(

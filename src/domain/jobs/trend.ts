@@ -1,3 +1,5 @@
+import { format } from 'date-fns';
+
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement, MeasurementTool } from '@/domain/measurements/measurement';
 import type { UnitSystem } from '@/domain/preferences';
@@ -120,4 +122,18 @@ export const getTrendDomains = ({
     timeDomainMs: [firstTimeMs - timePaddingMs, lastTimeMs + timePaddingMs],
     valueDomain: [Math.max(min - valuePadding, min < 0 ? -Infinity : 0), max + valuePadding],
   };
+};
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const TIME_TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+
+export const listTrendTimeTicks = ([startMs, endMs]: [number, number]): number[] =>
+  TIME_TICK_FRACTIONS.map((fraction) => startMs + fraction * (endMs - startMs));
+
+/** The coarsest format that still tells the ticks of `timeDomainMs` apart. */
+export const formatTrendTime = (timeMs: number, [startMs, endMs]: [number, number]): string => {
+  const spanDays = (endMs - startMs) / DAY_MS;
+  if (spanDays < 1) return format(timeMs, 'HH:mm');
+  if (spanDays < 4) return format(timeMs, "EEE H'h'");
+  return format(timeMs, spanDays < 365 ? 'd MMM' : 'MMM yyyy');
 };
