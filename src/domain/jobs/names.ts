@@ -4,8 +4,8 @@ import { countCharacters } from '@/domain/text/length';
 
 export const MAX_POINTS_PER_JOB = 500;
 
-// A bullet, or a list number such as "1." or "12)", followed by white space.
-const LIST_MARKER_PATTERN = /^\s*(?:[-–•*·]|\d{1,3}[.)])\s+(?=\S)/;
+const BULLET_PATTERN = /^[-–•*·] /;
+const LIST_NUMBER_PATTERN = /^(\d+)[.)] /;
 
 /** Collapses white space, which includes the tabs of cells pasted from a spreadsheet. */
 const normalizeName = (text: string): string => text.replace(/\s+/g, ' ').trim();
@@ -44,13 +44,17 @@ export const validateNames = (
   });
 };
 
-/** One name a line, without blank lines. List markers are dropped when every line has one. */
+const hasListMarker = (line: string, index: number): boolean =>
+  BULLET_PATTERN.test(line) || Number(LIST_NUMBER_PATTERN.exec(line)?.[1]) === index + 1;
+
+/** One name a line, without blank lines. Bullets or numbering are dropped if every line has them. */
 export const splitPointList = (text: string): string[] => {
-  const lines = text.split(/[\r\n\u2028\u2029]+/).filter((line) => line.trim() !== '');
-  const isMarkedList = lines.length > 1 && lines.every((line) => LIST_MARKER_PATTERN.test(line));
-  return lines.map((line) =>
-    normalizeName(isMarkedList ? line.replace(LIST_MARKER_PATTERN, '') : line),
-  );
+  const lines = text
+    .split(/[\r\n\u2028\u2029]/)
+    .map(normalizeName)
+    .filter((line) => line !== '');
+  if (lines.length < 2 || !lines.every(hasListMarker)) return lines;
+  return lines.map((line) => line.slice(line.indexOf(' ') + 1));
 };
 
 export const assertPointCount = (pointCount: number): void => {
