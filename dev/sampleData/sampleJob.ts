@@ -9,7 +9,11 @@ import type { MeasurementDraft } from '@/domain/measurements/measurement';
 import { createVibrationDraft } from '@/domain/vibration/draft';
 import type { Services } from '@/services/services';
 
-import { analyzeSampleMachine, createSampleLightDraft, createSampleMeterDraft } from './sampleReadings';
+import {
+  analyzeSampleMachine,
+  createSampleLightDraft,
+  createSampleMeterDraft,
+} from './sampleReadings';
 
 type SampleServices = Pick<Services, 'database' | 'system'>;
 
@@ -26,7 +30,12 @@ interface SamplePoint {
 const SHAFT_FREQUENCY_HZ = 24.7;
 const MINUTES_PER_POINT = 6;
 
-const limitRms = (value: number): AlertLimit => ({ valueName: 'rms', unit: 'm/s²', value, direction: 'above' });
+const limitRms = (value: number): AlertLimit => ({
+  valueName: 'rms',
+  unit: 'm/s²',
+  value,
+  direction: 'above',
+});
 
 const SAMPLE_POINTS: SamplePoint[] = [
   {
@@ -94,7 +103,10 @@ export const loadSampleJob = async (services: SampleServices): Promise<void> => 
 
     for (const [weekIndex, value] of weeklyValues.entries()) {
       const ageWeeks = weeklyValues.length - 1 - weekIndex;
-      const takenAt = addMinutes(subWeeks(latestRouteStart, ageWeeks), pointIndex * MINUTES_PER_POINT);
+      const takenAt = addMinutes(
+        subWeeks(latestRouteStart, ageWeeks),
+        pointIndex * MINUTES_PER_POINT,
+      );
       await saveMeasurement(services, {
         ...createDraft(value),
         takenAt: takenAt.toISOString(),

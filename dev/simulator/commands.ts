@@ -39,4 +39,5 @@ export const COMMANDS: Command[] = [
       return 'Sample data loaded';
     },
   },
-  ...(Platform.OS === 'web' ? REPLAY_COMMANDS : [])];
+  ...(Platform.OS === 'web' ? REPLAY_COMMANDS : []),
+];

@@ -8,7 +8,9 @@ const LONG_NAME = 'Cooling water circulation pump 12B, non-drive end, vertical';
 defineScene('a new job', { route: '/jobs' }, async (page, capture) => {
   await capture('jobs-empty');
   await tap(page, 'Create a job');
-  await page.getByLabel('Name', { exact: true }).fill('Wastewater treatment works north, quarterly survey');
+  await page
+    .getByLabel('Name', { exact: true })
+    .fill('Wastewater treatment works north, quarterly survey');
   await capture('jobs-new');
   await tap(page, 'Create job');
   await expect(page.getByText('No points yet')).toBeVisible();

@@ -38,7 +38,11 @@ it('moves on after a save', async () => {
 
 it('stays at the point after a save from another tool', async () => {
   const { services } = await startRoute();
-  await saveMeasurement(services, { tool: 'ruler', values: { length: 5 }, units: { length: 'mm' } });
+  await saveMeasurement(services, {
+    tool: 'ruler',
+    values: { length: 5 },
+    units: { length: 'mm' },
+  });
   expect(getActivePointName()).toBe('A');
 });
 

@@ -17,7 +17,9 @@ export const getJobOverview = async (
   const points = await listPoints(executor, jobId);
   const inspectionRoute = await getInspectionRoute(executor, jobId);
   const latestMeasurements = await getLatestPointMeasurements(executor, points);
-  const stepStatuses = new Map(inspectionRoute?.steps.map(({ point, status }) => [point.id, status]));
+  const stepStatuses = new Map(
+    inspectionRoute?.steps.map(({ point, status }) => [point.id, status]),
+  );
 
   return {
     job,

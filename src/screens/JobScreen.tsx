@@ -26,7 +26,11 @@ export const JobScreen = () => {
 
   const overview = query.data;
   const { job, points } = overview;
-  const addButton: ButtonProps = { label: 'Add points', icon: 'plus', onPress: () => setMode('adding') };
+  const addButton: ButtonProps = {
+    label: 'Add points',
+    icon: 'plus',
+    onPress: () => setMode('adding'),
+  };
   const reportButton: ButtonProps = {
     label: 'Report',
     icon: 'file-document-outline',
@@ -59,9 +63,18 @@ export const JobScreen = () => {
       ) : (
         <JobPointList overview={overview} isReordering={mode === 'reordering'} />
       )}
-      <JobMenu overview={overview} isOpen={mode === 'menu'} onReorder={() => setMode('reordering')} onClose={showList} />
+      <JobMenu
+        overview={overview}
+        isOpen={mode === 'menu'}
+        onReorder={() => setMode('reordering')}
+        onClose={showList}
+      />
       {mode === 'adding' && (
-        <AddPointsSheet jobId={jobId} initialTool={points.at(-1)?.point.tool ?? 'vibration'} onClose={showList} />
+        <AddPointsSheet
+          jobId={jobId}
+          initialTool={points.at(-1)?.point.tool ?? 'vibration'}
+          onClose={showList}
+        />
       )}
     </Screen>
   );

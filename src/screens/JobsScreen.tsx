@@ -55,7 +55,10 @@ export const JobsScreen = () => {
   };
 
   return (
-    <Screen title="Jobs" actions={[{ icon: 'plus', label: 'New job', onPress: () => setIsCreating(true) }]}>
+    <Screen
+      title="Jobs"
+      actions={[{ icon: 'plus', label: 'New job', onPress: () => setIsCreating(true) }]}
+    >
       <QueryContent query={query}>
         {({ jobs, points }) =>
           jobs.length === 0 ? (
@@ -68,12 +71,18 @@ export const JobsScreen = () => {
           ) : (
             <>
               <JobSection jobs={jobs.filter(({ archivedAt }) => !archivedAt)} points={points} />
-              <JobSection title="Archived" jobs={jobs.filter(({ archivedAt }) => archivedAt)} points={points} />
+              <JobSection
+                title="Archived"
+                jobs={jobs.filter(({ archivedAt }) => archivedAt)}
+                points={points}
+              />
             </>
           )
         }
       </QueryContent>
-      {isCreating && <JobNameSheet job={null} onSubmit={createAndOpenJob} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <JobNameSheet job={null} onSubmit={createAndOpenJob} onClose={() => setIsCreating(false)} />
+      )}
     </Screen>
   );
 };

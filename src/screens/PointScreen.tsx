@@ -54,13 +54,28 @@ const PointPage = ({ point, job, measurements, hasOlderMeasurements, baselines }
         )
       }
     >
-      {isArchived && <Banner tone="info" icon="archive-outline" message="Archived: routes leave this point out." />}
+      {isArchived && (
+        <Banner
+          tone="info"
+          icon="archive-outline"
+          message="Archived: routes leave this point out."
+        />
+      )}
       {trend ? (
         <PointTrend point={point} trends={trends} trend={trend} onSelectIndex={setTrendIndex} />
       ) : (
-        <StateMessage icon={TOOLS[point.tool].icon} title="No readings yet" message="Measure this point to start its trend." />
+        <StateMessage
+          icon={TOOLS[point.tool].icon}
+          title="No readings yet"
+          message="Measure this point to start its trend."
+        />
       )}
-      {hasOlderMeasurements && <Banner tone="info" message={`The chart covers the latest ${MAX_TREND_ENTRY_COUNT} entries.`} />}
+      {hasOlderMeasurements && (
+        <Banner
+          tone="info"
+          message={`The chart covers the latest ${MAX_TREND_ENTRY_COUNT} entries.`}
+        />
+      )}
       {point.mountingNote !== '' && <Banner tone="info" message={point.mountingNote} />}
       {measurements.slice(0, LISTED_ENTRY_COUNT).map((measurement) => (
         <MeasurementRow
@@ -71,9 +86,16 @@ const PointPage = ({ point, job, measurements, hasOlderMeasurements, baselines }
         />
       ))}
       {measurements.length > LISTED_ENTRY_COUNT && (
-        <Button label="All entries of this point" onPress={() => router.push({ pathname: '/log', params: { pointId: point.id } })} />
+        <Button
+          label="All entries of this point"
+          onPress={() => router.push({ pathname: '/log', params: { pointId: point.id } })}
+        />
       )}
-      <PointSettings point={point} baselines={baselines} limitTarget={getLimitTarget(point, trend)} />
+      <PointSettings
+        point={point}
+        baselines={baselines}
+        limitTarget={getLimitTarget(point, trend)}
+      />
       {isEditing && <EditPointSheet point={point} onClose={() => setIsEditing(false)} />}
     </Screen>
   );

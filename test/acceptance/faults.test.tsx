@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { advanceTime, changeControls, createTestServices, press, renderApp, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  changeControls,
+  createTestServices,
+  press,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 
 const SETTLING_TIME_MS = 1500;
 

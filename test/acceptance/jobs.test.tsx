@@ -111,7 +111,11 @@ describe('an inspection route', () => {
 
 describe('the point page', () => {
   it('shows the previous meter reading and the difference', async () => {
-    const createDraft = (value) => ({ tool: 'ocr', values: { Reading: value }, units: { Reading: 'kWh' } });
+    const createDraft = (value) => ({
+      tool: 'ocr',
+      values: { Reading: value },
+      units: { Reading: 'kWh' },
+    });
     await renderPointPage('reader', [createDraft(341.5), createDraft(512.6)]);
     expect(screen.getByLabelText('Since 341.5 kWh: +171.1 kWh')).toBeVisible();
   });

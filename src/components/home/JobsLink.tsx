@@ -10,7 +10,11 @@ export const JobsLink = () => {
   if (hasJob) return null;
   return (
     <Section>
-      <ListRow icon="map-marker-path" title="Jobs and routes" onPress={() => router.navigate('/jobs')} />
+      <ListRow
+        icon="map-marker-path"
+        title="Jobs and routes"
+        onPress={() => router.navigate('/jobs')}
+      />
     </Section>
   );
 };

@@ -5,11 +5,19 @@ import { NumberField } from '@/components/controls/NumberField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { FormSheet } from '@/components/layout/FormSheet';
 import { getMeasurementTool } from '@/domain/jobs/activePoint';
-import { getTargetLabel, LIMIT_SIGNIFICANT_DIGITS, type LimitTarget } from '@/domain/jobs/alertLimit';
+import {
+  getTargetLabel,
+  LIMIT_SIGNIFICANT_DIGITS,
+  type LimitTarget,
+} from '@/domain/jobs/alertLimit';
 import type { AlertLimit, Point } from '@/domain/jobs/job';
 import { getToolUnitSystem } from '@/domain/jobs/trend';
 import { formatSignificant } from '@/domain/numbers/format';
-import { convertFromUnitSystem, convertToUnitSystem, getDisplayUnit } from '@/domain/units/unitSystem';
+import {
+  convertFromUnitSystem,
+  convertToUnitSystem,
+  getDisplayUnit,
+} from '@/domain/units/unitSystem';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { useServices } from '@/hooks/useServices';
@@ -39,7 +47,8 @@ export const AlertLimitSheet = ({ point, target, onClose }: AlertLimitSheetProps
       { plain: true },
     );
 
-  const isSameTarget = alertLimit?.valueName === target.valueName && alertLimit.unit === target.unit;
+  const isSameTarget =
+    alertLimit?.valueName === target.valueName && alertLimit.unit === target.unit;
   const initialText = isSameTarget ? formatLimit(alertLimit) : '';
   const input = useNumberInput(initialText);
   // Too little light is the usual fault; for the other tools it is too much.
@@ -53,7 +62,11 @@ export const AlertLimitSheet = ({ point, target, onClose }: AlertLimitSheetProps
       alertLimit:
         input.value === null
           ? null
-          : { ...target, direction, value: convertFromUnitSystem(input.value, target.unit, unitSystem).value },
+          : {
+              ...target,
+              direction,
+              value: convertFromUnitSystem(input.value, target.unit, unitSystem).value,
+            },
     });
 
   return (
@@ -66,7 +79,13 @@ export const AlertLimitSheet = ({ point, target, onClose }: AlertLimitSheetProps
       onSubmit={saveLimit}
       onClose={onClose}
     >
-      <SegmentedControl label="Mark a reading that is" isLabelVisible options={DIRECTION_OPTIONS} value={direction} onChange={setDirection} />
+      <SegmentedControl
+        label="Mark a reading that is"
+        isLabelVisible
+        options={DIRECTION_OPTIONS}
+        value={direction}
+        onChange={setDirection}
+      />
       <NumberField
         {...input.fieldProps}
         label={getTargetLabel(point, target, preferences)}

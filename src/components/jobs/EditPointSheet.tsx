@@ -45,7 +45,10 @@ export const EditPointSheet = ({ point, onClose }: EditPointSheetProps) => {
       />
       <PointToolField tool={tool} onChange={setTool} />
       {losesReferences && (
-        <Banner tone="warning" message="Changing the tool removes this point’s baseline and alert limit." />
+        <Banner
+          tone="warning"
+          message="Changing the tool removes this point’s baseline and alert limit."
+        />
       )}
     </FormSheet>
   );

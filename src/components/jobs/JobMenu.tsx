@@ -48,14 +48,29 @@ export const JobMenu = ({ overview, isOpen, onReorder, onClose }: JobMenuProps) 
       onSelect: () => action.run(() => setJobArchived(services, job, !isArchived)),
     },
     { label: 'All jobs', icon: 'map-marker-path', onSelect: () => router.dismissTo('/jobs') },
-    { label: 'Delete job', icon: 'delete-outline', isDestructive: true, onSelect: () => setOpenSheet('delete') },
+    {
+      label: 'Delete job',
+      icon: 'delete-outline',
+      isDestructive: true,
+      onSelect: () => setOpenSheet('delete'),
+    },
   ];
 
   return (
     <>
-      {isOpen && <OptionSheet title={job.name} options={options.filter((option) => option !== false)} onClose={onClose} />}
+      {isOpen && (
+        <OptionSheet
+          title={job.name}
+          options={options.filter((option) => option !== false)}
+          onClose={onClose}
+        />
+      )}
       {openSheet === 'rename' && (
-        <JobNameSheet job={job} onSubmit={(name) => renameJob(services, job, name)} onClose={closeSheet} />
+        <JobNameSheet
+          job={job}
+          onSubmit={(name) => renameJob(services, job, name)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'endRoute' && (
         <ConfirmSheet

@@ -54,7 +54,11 @@ export const JobPointList = ({ overview, isReordering }: JobPointListProps) => {
       renderItem={({ item, index }) => (
         <View className="pb-2">
           {isReordering ? (
-            <ReorderCard overview={item} onMoveUp={createMoveHandler(index, index - 1)} onMoveDown={createMoveHandler(index, index + 1)} />
+            <ReorderCard
+              overview={item}
+              onMoveUp={createMoveHandler(index, index - 1)}
+              onMoveDown={createMoveHandler(index, index + 1)}
+            />
           ) : (
             <PointCard overview={item} />
           )}

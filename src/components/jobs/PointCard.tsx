@@ -51,7 +51,11 @@ export const PointCard = ({ overview }: PointCardProps) => {
       onPress={() => router.push(`/points/${point.id}`)}
       className={`${CARD_CLASSES} pr-4 active:bg-control`}
     >
-      <Icon name={isArchived ? 'archive-outline' : TOOLS[point.tool].icon} size={26} color="secondary" />
+      <Icon
+        name={isArchived ? 'archive-outline' : TOOLS[point.tool].icon}
+        size={26}
+        color="secondary"
+      />
       <View className="flex-1">
         <AppText variant="strong" color={isArchived ? 'secondary' : 'foreground'} numberOfLines={2}>
           {point.name}
@@ -82,8 +86,18 @@ export const ReorderCard = ({ overview: { point }, onMoveUp, onMoveDown }: Reord
       {point.name}
     </AppText>
     <View className="flex-row">
-      <IconButton icon="arrow-up" label={`Move ${point.name} up`} isDisabled={!onMoveUp} onPress={() => onMoveUp?.()} />
-      <IconButton icon="arrow-down" label={`Move ${point.name} down`} isDisabled={!onMoveDown} onPress={() => onMoveDown?.()} />
+      <IconButton
+        icon="arrow-up"
+        label={`Move ${point.name} up`}
+        isDisabled={!onMoveUp}
+        onPress={() => onMoveUp?.()}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={`Move ${point.name} down`}
+        isDisabled={!onMoveDown}
+        onPress={() => onMoveDown?.()}
+      />
     </View>
   </View>
 );

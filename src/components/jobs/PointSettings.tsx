@@ -53,11 +53,26 @@ export const PointSettings = ({ point, baselines, limitTarget }: PointSettingsPr
             onPress={() => setOpenSheet('baseline')}
           />
         )}
-        <ListRow icon="archive-outline" title={isArchived ? 'Restore from archive' : 'Archive'} accessory={null} onPress={toggleArchived} />
-        <ListRow icon="delete-outline" title="Delete point" color="danger" accessory={null} onPress={() => setOpenSheet('delete')} />
+        <ListRow
+          icon="archive-outline"
+          title={isArchived ? 'Restore from archive' : 'Archive'}
+          accessory={null}
+          onPress={toggleArchived}
+        />
+        <ListRow
+          icon="delete-outline"
+          title="Delete point"
+          color="danger"
+          accessory={null}
+          onPress={() => setOpenSheet('delete')}
+        />
       </Section>
-      {openSheet === 'limit' && limitTarget && <AlertLimitSheet point={point} target={limitTarget} onClose={closeSheet} />}
-      {openSheet === 'baseline' && <PointBaselineSheet point={point} baselines={baselines} onClose={closeSheet} />}
+      {openSheet === 'limit' && limitTarget && (
+        <AlertLimitSheet point={point} target={limitTarget} onClose={closeSheet} />
+      )}
+      {openSheet === 'baseline' && (
+        <PointBaselineSheet point={point} baselines={baselines} onClose={closeSheet} />
+      )}
       {openSheet === 'delete' && (
         <ConfirmSheet
           title={`Delete ${point.name}?`}

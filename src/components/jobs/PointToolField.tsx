@@ -17,7 +17,12 @@ export const PointToolField = ({ tool, onChange }: PointToolFieldProps) => (
     </AppText>
     <View role="radiogroup" aria-label="Tool" className="flex-row flex-wrap gap-2">
       {POINT_TOOLS.map((option) => (
-        <Chip key={option} label={TOOLS[option].title} isSelected={option === tool} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          label={TOOLS[option].title}
+          isSelected={option === tool}
+          onPress={() => onChange(option)}
+        />
       ))}
     </View>
   </View>

@@ -28,7 +28,11 @@ export const PointTrend = ({ point, trends, trend, onSelectIndex }: PointTrendPr
     <>
       {trends.length > 1 && (
         <View>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2">
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerClassName="gap-2"
+          >
             {trends.map((option, index) => (
               <Chip
                 key={index}

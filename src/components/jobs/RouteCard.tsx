@@ -41,7 +41,10 @@ const describeRoute = (
 
   const skippedCount = countSteps(route, 'skipped');
   const skippedText = skippedCount > 0 ? `, ${skippedCount} skipped` : '';
-  return { headline: 'Route complete', status: `${countSteps(route, 'saved')} saved${skippedText}` };
+  return {
+    headline: 'Route complete',
+    status: `${countSteps(route, 'saved')} saved${skippedText}`,
+  };
 };
 
 /** A job's route: what is next, the progress, and the round button that starts or continues it. */

@@ -3,7 +3,12 @@ import { Circle, G, Line } from 'react-native-svg';
 import { Chart } from '@/components/charts/Chart';
 import { ChartLine } from '@/components/charts/ChartLine';
 import { ChartText } from '@/components/charts/ChartText';
-import { formatTrendTime, getTrendDomains, listTrendTimeTicks, type Trend } from '@/domain/jobs/trend';
+import {
+  formatTrendTime,
+  getTrendDomains,
+  listTrendTimeTicks,
+  type Trend,
+} from '@/domain/jobs/trend';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
 /** With more samples than this, only the latest and those outside the limit get a marker. */
@@ -45,7 +50,14 @@ export const TrendChart = ({ trend, label }: TrendChartProps) => {
             const isLabelAbove = value === highestLineValue && kind === 'limit';
             return (
               <G key={kind}>
-                <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors[color]} strokeDasharray={[5, 4]} />
+                <Line
+                  x1={plot.left}
+                  x2={plot.right}
+                  y1={y}
+                  y2={y}
+                  stroke={colors[color]}
+                  strokeDasharray={[5, 4]}
+                />
                 <ChartText
                   x={kind === 'limit' ? plot.left + 2 : plot.right}
                   y={isLabelAbove ? y - 6 : y + 15}
@@ -57,7 +69,11 @@ export const TrendChart = ({ trend, label }: TrendChartProps) => {
               </G>
             );
           })}
-          <ChartLine plot={plot} points={samples.map(({ timeMs, value }) => ({ x: timeMs, y: value }))} width={2} />
+          <ChartLine
+            plot={plot}
+            points={samples.map(({ timeMs, value }) => ({ x: timeMs, y: value }))}
+            width={2}
+          />
           {markedSamples.map((sample) => {
             const color = sample.isOverLimit ? colors.warning : colors.accent;
             const isFilled = sample.isOverLimit || sample === latestSample;

@@ -14,7 +14,9 @@ const listValues = (trends) => trends.map(({ samples }) => samples.map(({ value 
 describe('buildTrends', () => {
   it('orders samples from oldest to newest', () => {
     const measurements = [3, 2, 1].map((day) => buildReading('vibration', 'rms', day, 'm/s²', day));
-    expect(listValues(buildTrends(buildPoint(), measurements, null, 'metric'))).toEqual([[1, 2, 3]]);
+    expect(listValues(buildTrends(buildPoint(), measurements, null, 'metric'))).toEqual([
+      [1, 2, 3],
+    ]);
   });
 
   it('separates different units', () => {
@@ -43,8 +45,17 @@ describe('buildTrends', () => {
   it('converts samples and the limit to imperial units', () => {
     const alertLimit = { valueName: 'length', unit: 'mm', value: 50.8, direction: 'above' };
     const point = buildPoint({ tool: 'ruler', alertLimit });
-    const [trend] = buildTrends(point, [buildReading('ruler', 'length', 25.4, 'mm')], null, 'imperial');
-    expect([trend.samples[0].value, trend.referenceLines[0].value, trend.displayUnit]).toEqual([1, 2, 'in']);
+    const [trend] = buildTrends(
+      point,
+      [buildReading('ruler', 'length', 25.4, 'mm')],
+      null,
+      'imperial',
+    );
+    expect([trend.samples[0].value, trend.referenceLines[0].value, trend.displayUnit]).toEqual([
+      1,
+      2,
+      'in',
+    ]);
   });
 
   it('keeps a meter reading in the unit that the user confirmed', () => {
@@ -68,7 +79,12 @@ describe('isOverLimit', () => {
 });
 
 it('gives a single sample axes that are not empty', () => {
-  const [trend] = buildTrends(buildPoint(), [buildReading('vibration', 'rms', 0, 'm/s²')], null, 'metric');
+  const [trend] = buildTrends(
+    buildPoint(),
+    [buildReading('vibration', 'rms', 0, 'm/s²')],
+    null,
+    'metric',
+  );
   const { timeDomainMs, valueDomain } = getTrendDomains(trend);
   expect(timeDomainMs[1]).toBeGreaterThan(timeDomainMs[0]);
   expect(valueDomain[1]).toBeGreaterThan(valueDomain[0]);
