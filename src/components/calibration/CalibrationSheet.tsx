@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 
 import { NumberField } from '@/components/controls/NumberField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -28,6 +28,8 @@ export interface CalibrationDerivation {
   unit: string;
   /** Below the field, such as what the phone reads now. */
   hint?: string;
+  initialText?: string;
+  allowsNegative?: boolean;
   /** Called on each render. A string is the reason, for the user, why there is no value. */
   deriveValue: (referenceReading: number) => number | string;
 }
@@ -37,9 +39,8 @@ interface CalibrationSheetProps {
   /** Without it the value can only be typed. */
   derivation?: CalibrationDerivation;
   initialReference?: string;
+  onSaved?: () => void;
   onClose: () => void;
-  /** Below the fields. */
-  children?: ReactNode;
 }
 
 const METHOD_OPTIONS = [
@@ -52,8 +53,8 @@ export const CalibrationSheet = ({
   calibrationKey: key,
   derivation,
   initialReference,
+  onSaved,
   onClose,
-  children,
 }: CalibrationSheetProps) => {
   const { label, unit, min, purpose } = CALIBRATION_DEFINITIONS[key];
   const { decimalSeparator } = useDisplayPreferences();
@@ -64,7 +65,8 @@ export const CalibrationSheet = ({
   const [method, setMethod] = useState<'derived' | 'typed'>('derived');
 
   const typedInput = useCalibrationInput(key);
-  const readingInput = useNumberInput('', (reading) => {
+  const initialReadingText = derivation?.initialText ?? '';
+  const readingInput = useNumberInput(initialReadingText, (reading) => {
     const result = derivation?.deriveValue(reading) ?? null;
     return typeof result === 'number'
       ? validateDerivedCalibration(key, result, decimalSeparator)
@@ -77,6 +79,12 @@ export const CalibrationSheet = ({
   const derivedValue = typeof derivedResult === 'number' ? derivedResult : null;
   const value = isDerived ? derivedValue : typedInput.value;
 
+  const save = async (): Promise<void> => {
+    if (value === null) return;
+    await saveValues({ [key]: value }, reference);
+    onSaved?.();
+  };
+
   return (
     <FormSheet
       title={label}
@@ -85,10 +93,10 @@ export const CalibrationSheet = ({
       isSubmitDisabled={value === null || isReferenceTooLong(reference)}
       hasUnsavedInput={
         typedInput.isEdited ||
-        readingInput.fieldProps.value !== '' ||
+        readingInput.fieldProps.value !== initialReadingText ||
         reference !== startingReference
       }
-      onSubmit={() => (value === null ? undefined : saveValues({ [key]: value }, reference))}
+      onSubmit={save}
       onClose={onClose}
     >
       <AppText color="secondary">{purpose}</AppText>
@@ -106,6 +114,7 @@ export const CalibrationSheet = ({
           label={derivation.label}
           unit={derivation.unit}
           hint={derivation.hint}
+          allowsNegative={derivation.allowsNegative}
         />
       ) : (
         <NumberField
@@ -124,7 +133,6 @@ export const CalibrationSheet = ({
         />
       )}
       <ReferenceField value={reference} onChangeText={setReference} />
-      {children}
       {stored && <ResetButton keys={[key]} onReset={onClose} />}
     </FormSheet>
   );

@@ -4,7 +4,7 @@ import type { DecimalSeparator, DisplayPreferences } from '@/domain/preferences'
 import { convertToUnitSystem } from '@/domain/units/unitSystem';
 
 import { getCompassPoint, roundHeading } from './heading';
-import type { LevelValueName } from './reading';
+import { getHeadingDeg, type LevelValueName } from './reading';
 
 export const LEVEL_LABELS: Record<LevelValueName, string> = {
   pitch: 'Pitch',
@@ -84,11 +84,11 @@ export const levelDescription: ToolDescription = {
           const { text, unit } = formatValue(name, values[name], units[name], preferences);
           return joinUnit(text, unit) + (name === 'fromPlumb' ? ' from plumb' : '');
         });
-    const headingDeg: number | undefined = values.heading ?? values.cameraHeading;
+    const headingDeg = getHeadingDeg(values);
     const details = [
       textFields.pose,
       ...formatPresentValues(['roll']).map((text) => `roll ${text}`),
-      headingDeg !== undefined && `${roundHeading(headingDeg)}° ${getCompassPoint(headingDeg)}`,
+      headingDeg !== null && `${roundHeading(headingDeg)}° ${getCompassPoint(headingDeg)}`,
     ];
     return {
       headline: formatPresentValues(['pitch', 'edgeAngle', 'slope', 'fromPlumb']).join(' · '),

@@ -16,7 +16,7 @@ const MAX_SLOPE_ANGLE_DEG = 80;
 /** A flatter ratio is below the resolution of 0.1°. */
 const MAX_FALL_RATIO = 1000;
 
-const LEVEL_UNITS = {
+export const LEVEL_UNITS = {
   pitch: '°',
   roll: '°',
   totalTilt: '°',
@@ -37,6 +37,8 @@ export type LevelValues = Partial<Record<LevelValueName, number>>;
 
 export interface LevelReading {
   pose: Pose;
+  /** In the hardware's axes, with no zero applied. */
+  gravity: Vector3;
   /** Gravity in the axes of the pose, with its zero applied. */
   up: Vector3;
   values: LevelValues;
@@ -97,6 +99,7 @@ export const computeLevelReading = (
   const up = isEdgePose(pose) ? zeroedUp : toScreenAxes(zeroedUp);
   return {
     pose,
+    gravity,
     up,
     values: {
       ...computeAngleValues(up, pose),
@@ -108,6 +111,10 @@ export const computeLevelReading = (
     calibrationSnapshot: selectCalibrations(calibrations, getZeroKeys(pose)),
   };
 };
+
+/** The heading of the top edge or of the rear camera, whichever the pose has. */
+export const getHeadingDeg = (values: LevelValues): number | null =>
+  values.heading ?? values.cameraHeading ?? null;
 
 export const createLevelDraft = (reading: LevelReading): MeasurementDraft => {
   const { pose, values, stability, field, calibrationSnapshot } = reading;

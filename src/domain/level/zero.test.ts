@@ -1,5 +1,5 @@
 import { computeTilt } from './orientation';
-import { applyZero, computeReversal, computeZero, validateZero } from './zero';
+import { applyZero, computeZero, validateZero } from './zero';
 
 const sinDeg = (angleDeg) => Math.sin((angleDeg * Math.PI) / 180);
 const cosDeg = (angleDeg) => Math.cos((angleDeg * Math.PI) / 180);
@@ -82,23 +82,5 @@ describe('validateZero', () => {
 
   it('refuses face down', () => {
     expect(validateZero({ x: 0, y: 0, z: -1 }, 'faceDown', '.')).toMatch(/face up/);
-  });
-});
-
-describe('computeReversal', () => {
-  it.each([
-    ['flat', 'pitchZero', createGravity],
-    ['leftEdge', 'leftEdgeZero', createLeftEdgeGravity],
-  ])('splits +1.5° and −0.7° into bias 0.4° and surface 1.1° in pose %s', (pose, key, create) => {
-    const { levelGravity, surfaceDeg } = computeReversal(create(1.5), create(-0.7), pose);
-    expect([computeZero(levelGravity, pose)[key], surfaceDeg]).toEqual([
-      expect.closeTo(0.4, 9),
-      expect.closeTo(1.1, 9),
-    ]);
-  });
-
-  it('finds the roll bias in the same two readings', () => {
-    const { levelGravity } = computeReversal(createGravity(0, 3), createGravity(0, -4), 'flat');
-    expect(computeZero(levelGravity, 'flat').rollZero).toBeCloseTo(-0.5, 9);
   });
 });

@@ -5,14 +5,7 @@ import { formatFixed } from '@/domain/numbers/format';
 import type { DecimalSeparator } from '@/domain/preferences';
 import type { Vector3 } from '@/domain/vector';
 
-import {
-  addVectors,
-  computeCrossProduct,
-  normalizeVector,
-  scaleVector,
-  toDegrees,
-  toRadians,
-} from './geometry';
+import { addVectors, computeCrossProduct, scaleVector, toDegrees, toRadians } from './geometry';
 import { computeTilt } from './orientation';
 import { isEdgePose, type Pose, toPoseAxes } from './pose';
 
@@ -49,6 +42,10 @@ export const validateZero = (
   return `The phone is tilted ${angleText}°. Zero works within ±${MAX_ZERO_DEG}° of level.`;
 };
 
+/** The pitch, or the angle of the edge, with no zero applied. */
+export const computeRawAngleDeg = (gravity: Vector3, pose: Pose): number =>
+  computeTilt(toPoseAxes(gravity, pose)).pitchDeg;
+
 /** `gravity` in the axes of `pose`, turned by the smallest rotation that makes its zero level. */
 export const applyZero = (gravity: Vector3, pose: Pose, calibrations: Calibrations): Vector3 => {
   const [pitch = 0, roll = 0] = getZeroKeys(pose).map((key) =>
@@ -65,25 +62,4 @@ export const applyZero = (gravity: Vector3, pose: Pose, calibrations: Calibratio
   const firstTerm = computeCrossProduct(axis, vector);
   const secondTerm = scaleVector(computeCrossProduct(axis, firstTerm), 1 / (1 + zeroUp.z));
   return addVectors(vector, addVectors(firstTerm, secondTerm));
-};
-
-interface Reversal {
-  /** What the phone would read on a level surface: the input of `computeZero`. */
-  levelGravity: Vector3;
-  /** The true angle of the surface along the phone in its first position. */
-  surfaceDeg: number;
-}
-
-/**
- * Separates the phone's error from the surface's slope. A half turn on the surface mirrors gravity
- * about the surface normal, so the normal bisects the two readings.
- */
-export const computeReversal = (first: Vector3, second: Vector3, pose: Pose): Reversal => {
-  const [firstDeg, secondDeg] = [first, second].map(
-    (gravity) => computeTilt(toPoseAxes(gravity, pose)).pitchDeg,
-  );
-  return {
-    levelGravity: addVectors(normalizeVector(first), normalizeVector(second)),
-    surfaceDeg: (firstDeg - secondDeg) / 2,
-  };
 };
