@@ -55,14 +55,17 @@ export const listTicks = (lengthMm: number, unitSystem: UnitSystem): Tick[] => {
   }));
 };
 
-/** Moves `positionMm` by `stepCount` nudges, onto a multiple of the nudge. */
+export type StepSize = 'tickMm' | 'nudgeMm';
+
+/** Moves `positionMm` by `stepCount` steps, onto a multiple of the step. */
 export const nudgePosition = (
   positionMm: number,
   stepCount: number,
   unitSystem: UnitSystem,
+  stepSize: StepSize = 'nudgeMm',
 ): number => {
-  const { nudgeMm } = GRADUATIONS[unitSystem];
-  return (Math.round(positionMm / nudgeMm) + stepCount) * nudgeMm;
+  const stepMm = GRADUATIONS[unitSystem][stepSize];
+  return (Math.round(positionMm / stepMm) + stepCount) * stepMm;
 };
 
 /** `lengthMm` in inches, to the nearest 1/16 and in lowest terms: "1 11/16". */

@@ -1,4 +1,4 @@
-import { computeRulerScale, createRulerDraft, deriveRulerScale } from './scale';
+import { computeRulerScale, createRulerDraft, deriveRulerScale, selectCardSide } from './scale';
 
 /** 1440 × 3120 pixels. */
 const createMetrics = (ydpi, density) => ({
@@ -48,6 +48,15 @@ describe('deriveRulerScale', () => {
   it('keeps the current scale when a card measures its true length', () => {
     const scale = computeRulerScale(METRICS, { rulerScale: RULER_SCALE });
     expect(deriveRulerScale(scale, 85.6, 85.6)).toBeCloseTo(1.1, 9);
+  });
+});
+
+describe('selectCardSide', () => {
+  it.each([
+    [100, 85.6],
+    [80, 53.98],
+  ])('on a %d mm ruler uses the %d mm side', (rulerMm, expected) => {
+    expect(selectCardSide(rulerMm).lengthMm).toBe(expected);
   });
 });
 

@@ -8,8 +8,11 @@ import type { ScreenMetrics } from './screenMetrics';
 export const INCH_MM = INCH_M * 1000;
 
 /** ISO/IEC 7810, format ID-1. */
-export const CARD_LONG_SIDE_MM = 85.6;
-export const CARD_SHORT_SIDE_MM = 53.98;
+const CARD_LONG_SIDE_MM = 85.6;
+const CARD_SHORT_SIDE_MM = 53.98;
+
+/** Room for the markers to reach a card's ends on a ruler that is still drawn too short. */
+const CARD_MARGIN_FACTOR = 1.05;
 
 /** Android's boundary between phone and tablet layouts. */
 const MIN_TABLET_WIDTH_DP = 600;
@@ -53,6 +56,17 @@ export const computeRulerScale = (
 /** The `rulerScale` at which an object that now measures `measuredMm` measures `trueMm`. */
 export const deriveRulerScale = (scale: RulerScale, measuredMm: number, trueMm: number): number =>
   (measuredMm * scale.dpPerMm) / (trueMm * scale.nominalDpPerMm);
+
+export interface CardSide {
+  name: 'long' | 'short';
+  lengthMm: number;
+}
+
+/** The longer side of a bank card that fits on a ruler of `rulerLengthMm`. */
+export const selectCardSide = (rulerLengthMm: number): CardSide =>
+  rulerLengthMm >= CARD_LONG_SIDE_MM * CARD_MARGIN_FACTOR
+    ? { name: 'long', lengthMm: CARD_LONG_SIDE_MM }
+    : { name: 'short', lengthMm: CARD_SHORT_SIDE_MM };
 
 export const createRulerDraft = (lengthMm: number, scale: RulerScale): MeasurementDraft => ({
   tool: 'ruler',
