@@ -11,9 +11,9 @@ const printerControls = defineControls('Report', {
 
 /** Writes the HTML itself, which a browser can open and print to PDF. */
 export const createFakePrinter = (files: Files): Printer => ({
-  printToFile: async (html, _paperSize, pathStem) => {
+  printToFile: async (html, _paperSize, pdfPath) => {
     if (printerControls.getState().printFails) throw new Error('The PDF was not rendered');
-    const path = `${pathStem}.html`;
+    const path = pdfPath.replace(/pdf$/, 'html');
     await writeFile(files.cache, path, strToU8(html));
     return path;
   },

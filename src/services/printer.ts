@@ -2,8 +2,8 @@ import type { PaperSize } from '@/domain/report/paper';
 
 export interface Printer {
   /**
-   * Renders `html` into the cache store, at `pathStem` plus the extension of the file's format,
-   * and returns that path.
+   * Renders `html` to `pdfPath` in the cache store. Returns the path that it wrote, whose extension
+   * differs if the printer's format is not PDF.
    */
-  printToFile(html: string, paperSize: PaperSize, pathStem: string): Promise<string>;
+  printToFile(html: string, paperSize: PaperSize, pdfPath: string): Promise<string>;
 }

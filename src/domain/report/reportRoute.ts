@@ -24,6 +24,6 @@ export const toReportHref = (filter: LogFilter): string => {
   return `/report?${parameters.join('&')}`;
 };
 
-/** null when a parameter is malformed, which only a link from outside the app can cause. */
-export const parseReportParameters = (parameters: unknown): LogFilter | null =>
-  parametersSchema.safeParse(parameters).data ?? null;
+/** A malformed parameter, which only a link from outside the app can have, matches no entry. */
+export const parseReportParameters = (parameters: unknown): LogFilter =>
+  parametersSchema.safeParse(parameters).data ?? { ids: [] };

@@ -15,7 +15,11 @@ const TEMPORARY_URI = 'file:///cache/Print/0f8fad5b.pdf';
 
 const importFile = jest.fn();
 const printReport = (paperSize = 'A4') =>
-  createDevicePrinter({ cache: { importFile } }).printToFile('<p>x</p>', paperSize, 'reports/a');
+  createDevicePrinter({ cache: { importFile } }).printToFile(
+    '<p>x</p>',
+    paperSize,
+    'reports/a.pdf',
+  );
 
 beforeEach(() => {
   jest.resetAllMocks();

@@ -6,7 +6,7 @@ import type { Files } from '@/services/files';
 import type { Printer } from '@/services/printer';
 
 export const createDevicePrinter = (files: Files): Printer => ({
-  printToFile: async (html, paperSize, pathStem) => {
+  printToFile: async (html, paperSize, pdfPath) => {
     const { widthPt, heightPt } = PAPER_DIMENSIONS[paperSize];
     const { uri } = await printToFileAsync({
       html,
@@ -23,12 +23,11 @@ export const createDevicePrinter = (files: Files): Printer => ({
       textZoom: 100,
     });
     // expo-print names the file with a UUID, which the share sheet would pass on.
-    const path = `${pathStem}.pdf`;
     try {
-      await files.cache.importFile(uri, path);
+      await files.cache.importFile(uri, pdfPath);
     } finally {
       new File(uri).delete();
     }
-    return path;
+    return pdfPath;
   },
 });
