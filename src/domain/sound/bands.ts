@@ -16,6 +16,12 @@ const NOMINAL_BAND_FREQUENCIES_HZ = [
 /** Band n is centred on exactly 10^(n/10) Hz. */
 const FIRST_BAND_NUMBER = 13;
 
+export const BAND_COUNT = NOMINAL_BAND_FREQUENCIES_HZ.length;
+
+/** The lower edge of the band at `index`, which is the upper edge of the one before it. */
+export const getBandEdgeHz = (index: number): number =>
+  10 ** ((FIRST_BAND_NUMBER + index - 0.5) / 10);
+
 const SPECTRUM_POINTS_PER_DECADE = 64;
 
 export interface FrequencyLevel {
@@ -46,13 +52,13 @@ const sumPower = (
 export const computeThirdOctaveBands = (spectrum: SoundSpectrum): FrequencyLevel[] =>
   NOMINAL_BAND_FREQUENCIES_HZ.filter((nominalHz) => nominalHz < getNyquistHz(spectrum)).map(
     (frequencyHz, index) => {
-      const bandNumber = FIRST_BAND_NUMBER + index;
-      const lowerHz = 10 ** ((bandNumber - 0.5) / 10);
-      const upperHz = 10 ** ((bandNumber + 0.5) / 10);
-      const meanSquare = sumPower(spectrum, lowerHz, upperHz) * spectrum.meanSquareScale;
-      return { frequencyHz, levelDbfs: convertToDbfs(meanSquare) };
+      const power = sumPower(spectrum, getBandEdgeHz(index), getBandEdgeHz(index + 1));
+      return { frequencyHz, levelDbfs: convertToDbfs(power * spectrum.meanSquareScale) };
     },
   );
+
+export const findLoudest = (points: FrequencyLevel[]): FrequencyLevel =>
+  points.reduce((loudest, point) => (point.levelDbfs > loudest.levelDbfs ? point : loudest));
 
 /** Reduces a spectrum for a logarithmic axis: the largest bin of each interval, as a tone level. */
 export const computeSpectrumEnvelope = (spectrum: SoundSpectrum): FrequencyLevel[] => {

@@ -63,10 +63,8 @@ describe('selectSoundResult', () => {
     [['limitedBand'], 0.5, 16_000],
   ])('flags %j at amplitude %d and %d Hz', (expectedFlags, amplitude, sampleRateHz) => {
     const tone = createSine({ frequencyHz: 1000, amplitude, sampleRateHz, durationS: 0.5 });
-    const result = selectSoundResult(analyzeSamples(tone, sampleRateHz), RESULT.weighting, {
-      dominantHz: 1000,
-      isComplete: false,
-    });
+    const snapshot = { reading: analyzeSamples(tone, sampleRateHz), completedAt: null };
+    const result = selectSoundResult(snapshot, RESULT.weighting);
     expect(result.flags).toEqual(expectedFlags);
   });
 });

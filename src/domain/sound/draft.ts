@@ -1,6 +1,6 @@
 import type { Calibration, MeasurementDraft } from '@/domain/measurements/measurement';
 
-import { ESTIMATE_UNITS, getLevelSymbols, RELATIVE_UNIT } from './notation';
+import { getLevelScale, getLevelSymbols, type LevelScale, RELATIVE_SCALE } from './notation';
 import type { SoundResult } from './result';
 
 /**
@@ -19,7 +19,8 @@ export const createSoundDraft = (
   };
 
   const symbols = getLevelSymbols(result.weighting);
-  const addLevels = (prefix: string, offsetDb: number, unit: string): void => {
+  const addLevels = ({ isEstimate, offsetDb, unit }: LevelScale): void => {
+    const prefix = isEstimate ? 'estimated' : 'relative';
     addValue(prefix + symbols.leq, result.leqDbfs + offsetDb, unit);
     if (result.levelDbfs !== null) {
       addValue(prefix + symbols.level, result.levelDbfs + offsetDb, unit);
@@ -28,9 +29,8 @@ export const createSoundDraft = (
     addValue(prefix + symbols.min, result.minDbfs + offsetDb, unit);
   };
 
-  if (splOffset)
-    addLevels('estimated', splOffset.value, ESTIMATE_UNITS[result.weighting.frequency]);
-  addLevels('relative', 0, RELATIVE_UNIT);
+  if (splOffset) addLevels(getLevelScale(result.weighting.frequency, splOffset.value));
+  addLevels(RELATIVE_SCALE);
   if (result.dominantHz !== null) addValue('dominantFrequency', result.dominantHz, 'Hz');
   addValue('duration', result.durationS, 's');
 

@@ -13,6 +13,8 @@ export interface SoundMeter {
   appendBuffer(samples: Float32Array, sampleRateHz: number): SoundMeterState;
   /** The next buffer does not continue the previous one. */
   markGap(): void;
+  /** The latest reading, also while the microphone is silent or stopped. */
+  getLatestReading(): SoundReading | null;
 }
 
 /**
@@ -25,6 +27,7 @@ export const createSoundMeter = (durationS: number | null): SoundMeter => {
   let isAfterGap = false;
   let silentSampleCount = 0;
   let state: SoundMeterState = { status: 'starting' };
+  let latestReading: SoundReading | null = null;
 
   const getAnalyzer = (sampleRateHz: number): SoundAnalyzer => {
     if (stream?.sampleRateHz !== sampleRateHz) {
@@ -48,6 +51,7 @@ export const createSoundMeter = (durationS: number | null): SoundMeter => {
     analyzer.appendSamples(samples);
     const reading = analyzer.getReading();
     if (reading === null) return { status: 'starting' };
+    latestReading = reading;
     return { status: reading.durationS >= maxDurationS ? 'complete' : 'measuring', reading };
   };
 
@@ -60,5 +64,7 @@ export const createSoundMeter = (durationS: number | null): SoundMeter => {
     markGap: () => {
       isAfterGap = true;
     },
+
+    getLatestReading: () => latestReading,
   };
 };

@@ -1,6 +1,6 @@
 import { createPinkNoise, createSine } from '../../../dev/signals/audio';
 import { analyzeSamples, sumLevels } from '../../../test/support/sound';
-import { computeSpectrumEnvelope, computeThirdOctaveBands } from './bands';
+import { computeSpectrumEnvelope, computeThirdOctaveBands, findLoudest } from './bands';
 import { applyWeighting, findDominantFrequency } from './spectrum';
 
 const createTone = (frequencyHz, amplitude = 0.1, sampleRateHz = 48_000) =>
@@ -8,8 +8,6 @@ const createTone = (frequencyHz, amplitude = 0.1, sampleRateHz = 48_000) =>
 
 const getSpectrum = (samples, sampleRateHz = 48_000) =>
   analyzeSamples(samples, sampleRateHz).latestSpectrum;
-
-const findLoudest = (points) => points.reduce((a, b) => (b.levelDbfs > a.levelDbfs ? b : a));
 
 describe('computeThirdOctaveBands', () => {
   it.each([50, 100, 1000, 16_000])('puts a %d Hz tone in its band, at its level', (frequencyHz) => {
