@@ -31,7 +31,7 @@ export const listPreviousReadings = (measurements: readonly Measurement[]): Prev
   });
 
 /** Subtracts without binary rounding noise: 4512.6 − 4512.5 gives 0.1. */
-const subtractDecimals = (minuend: number, subtrahend: number): number => {
+export const subtractDecimals = (minuend: number, subtrahend: number): number => {
   const magnitude = Math.max(Math.abs(minuend), Math.abs(subtrahend), 1);
   const integerDigitCount = Math.floor(Math.log10(magnitude)) + 1;
   return Number(
