@@ -39,7 +39,7 @@ export const Screen = ({
       {leftBar}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={insets.top}
+        keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
         <ScreenHeader {...headerProps} />

@@ -47,6 +47,7 @@ export const Sheet = ({ title, onClose, footer, children }: SheetProps) => {
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={{
             flex: 1,
             justifyContent: 'flex-end',
