@@ -27,7 +27,7 @@ export const Chip = ({
       aria-checked={hasMenu ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
-      className={`min-h-12 max-w-64 flex-row items-center gap-1 rounded-xl px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-control'}`}
+      className={`min-h-12 min-w-12 max-w-64 flex-row items-center justify-center gap-1 rounded-xl px-3.5 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-control'}`}
     >
       <AppText variant="label" color={color} numberOfLines={1} className="shrink">
         {label}
