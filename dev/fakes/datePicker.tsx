@@ -5,7 +5,6 @@ import {
   format,
   getISODay,
   isSameDay,
-  startOfDay,
   startOfMonth,
 } from 'date-fns';
 import { useState } from 'react';
@@ -27,14 +26,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export const FakeDatePicker = ({
-  value,
-  minimumDate,
-  maximumDate,
-  colorScheme,
-  accentColor,
-  onSelect,
-}: DatePickerProps) => {
+export const FakeDatePicker = ({ value, colorScheme, accentColor, onSelect }: DatePickerProps) => {
   const [month, setMonth] = useState(startOfMonth(value));
   const textStyle = { fontSize: 16, color: colorScheme === 'dark' ? 'white' : 'black' };
 
@@ -49,25 +41,17 @@ export const FakeDatePicker = ({
     </Pressable>
   );
 
-  const renderDay = (day: Date) => {
-    const isDisabled = day < startOfDay(minimumDate ?? day) || day > (maximumDate ?? day);
-    return (
-      <Pressable
-        key={day.getDate()}
-        role="button"
-        aria-label={format(day, 'd MMMM yyyy')}
-        disabled={isDisabled}
-        style={[
-          styles.cell,
-          isDisabled && { opacity: 0.3 },
-          isSameDay(day, value) && { borderWidth: 2, borderColor: accentColor },
-        ]}
-        onPress={() => onSelect(day)}
-      >
-        <Text style={textStyle}>{day.getDate()}</Text>
-      </Pressable>
-    );
-  };
+  const renderDay = (day: Date) => (
+    <Pressable
+      key={day.getDate()}
+      role="button"
+      aria-label={format(day, 'd MMMM yyyy')}
+      style={[styles.cell, isSameDay(day, value) && { borderWidth: 2, borderColor: accentColor }]}
+      onPress={() => onSelect(day)}
+    >
+      <Text style={textStyle}>{day.getDate()}</Text>
+    </Pressable>
+  );
 
   return (
     <View>

@@ -1,7 +1,7 @@
 import { deleteMeasurementRows } from '@/database/measurements';
 import type { Services } from '@/services/services';
-import { markDataChanged } from '@/stores/data.store';
 
+import { runJobTransaction } from './jobTransaction';
 import { sweepPhotos } from './sweepPhotos';
 
 /** Deletes the rows before the files, so that no entry ever points to a missing photo. */
@@ -9,7 +9,9 @@ export const deleteMeasurements = async (
   services: Pick<Services, 'database' | 'files'>,
   ids: string[],
 ): Promise<void> => {
-  const photoPaths = await deleteMeasurementRows(services.database, ids);
-  markDataChanged();
+  // Deleting a measurement also reopens the route step that it completed.
+  const photoPaths = await runJobTransaction(services, (executor) =>
+    deleteMeasurementRows(executor, ids),
+  );
   await sweepPhotos(services, photoPaths);
 };

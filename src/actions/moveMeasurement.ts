@@ -1,13 +1,12 @@
 import { updateMeasurementPoint } from '@/database/measurements';
 import type { Services } from '@/services/services';
-import { markDataChanged } from '@/stores/data.store';
+
+import { runJobTransaction } from './jobTransaction';
 
 /** A null `pointId` detaches the measurement from its point. */
-export const moveMeasurement = async (
-  { database }: Pick<Services, 'database'>,
+export const moveMeasurement = (
+  services: Pick<Services, 'database'>,
   id: string,
   pointId: string | null,
-): Promise<void> => {
-  await updateMeasurementPoint(database, id, pointId);
-  markDataChanged();
-};
+): Promise<void> =>
+  runJobTransaction(services, (executor) => updateMeasurementPoint(executor, id, pointId));

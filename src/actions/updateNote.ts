@@ -10,9 +10,10 @@ export const updateNote = async (
   text: string,
 ): Promise<void> => {
   const note = text.trim();
-  if (note.length > MAX_NOTE_LENGTH) {
+  const characterCount = [...note].length;
+  if (characterCount > MAX_NOTE_LENGTH) {
     throw new InputError(
-      `note must have at most ${MAX_NOTE_LENGTH} characters, received ${note.length}`,
+      `note must have at most ${MAX_NOTE_LENGTH} characters, received ${characterCount}`,
       `Shorten the note to ${MAX_NOTE_LENGTH} characters.`,
     );
   }

@@ -1,11 +1,11 @@
 import type { BackupRecords, Collection, RecordCounts } from '@/domain/backup/format';
-import type { Job, Point } from '@/domain/jobs/job';
+import type { Job } from '@/domain/jobs/job';
 import type { SqlExecutor } from '@/services/database';
 
 import { parseBaselineRow, SELECT_BASELINES } from './baselines';
 import { parseMeasurementRow } from './measurementRow';
-import { parsePointRow, serializePoint } from './pointRow';
-import { IN_JSON_ARRAY, insertRows } from './rows';
+import { parsePointRow } from './pointRow';
+import { IN_JSON_ARRAY } from './rows';
 
 interface TableReader<Record> {
   selectSql: string;
@@ -39,7 +39,14 @@ export const countRecords = async (executor: SqlExecutor): Promise<RecordCounts>
   return counts;
 };
 
-/** Counts photos and thumbnails. */
+export const countPhotos = async (executor: SqlExecutor): Promise<number> => {
+  const [{ count }] = await executor.query<{ count: number }>(
+    'SELECT count(*) AS count FROM measurements WHERE photoPath IS NOT NULL',
+  );
+  return count;
+};
+
+/** Counts the distinct files of photos and thumbnails. */
 export const countPhotoPaths = async (executor: SqlExecutor): Promise<number> => {
   const [{ count }] = await executor.query<{ count: number }>(
     `SELECT count(*) AS count FROM (${SELECT_PHOTO_PATHS_AFTER})`,
@@ -98,16 +105,6 @@ export const getNextPointPositions = async (
   );
   return new Map(rows.map((row) => [row.jobId, row.position]));
 };
-
-export const insertJobRecords = (executor: SqlExecutor, jobs: Job[]): Promise<void> =>
-  insertRows(
-    executor,
-    'jobs',
-    jobs.map((job) => ({ ...job })),
-  );
-
-export const insertPointRecords = (executor: SqlExecutor, points: Point[]): Promise<void> =>
-  insertRows(executor, 'points', points.map(serializePoint));
 
 /** Does nothing to a measurement that has a point. */
 export const attachDetachedMeasurement = async (

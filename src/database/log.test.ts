@@ -1,8 +1,9 @@
 import { buildJob, buildMeasurement, buildPoint } from '../../test/support/records';
 import { createMigratedDatabase } from '../../test/support/testDatabase';
-import { insertJobRecords, insertPointRecords } from './backup';
+import { insertJobs } from './jobs';
 import { countLogEntries, getLatestLogEntry, getLogPage } from './log';
 import { insertMeasurements, updateMeasurementNote } from './measurements';
+import { insertPoints } from './points';
 
 let database;
 
@@ -78,8 +79,8 @@ describe('filter', () => {
     [{ pointId: 'point-2' }, ['b']],
     [{ jobId: 'job-1', tool: 'light' }, ['a']],
   ])('lists and counts the entries that match %j', async (filter, expectedIds) => {
-    await insertJobRecords(database, [buildJob()]);
-    await insertPointRecords(database, [buildPoint(), buildPoint({ id: 'point-2' })]);
+    await insertJobs(database, [buildJob()]);
+    await insertPoints(database, [buildPoint(), buildPoint({ id: 'point-2' })]);
     await insertEntries({
       a: { pointId: 'point-1' },
       b: { pointId: 'point-2', tool: 'sound' },
@@ -121,8 +122,8 @@ describe('note search', () => {
 });
 
 it('gives an entry the names of its point and job', async () => {
-  await insertJobRecords(database, [buildJob({ name: 'Plant 2' })]);
-  await insertPointRecords(database, [buildPoint({ name: 'Pump 7' })]);
+  await insertJobs(database, [buildJob({ name: 'Plant 2' })]);
+  await insertPoints(database, [buildPoint({ name: 'Pump 7' })]);
   await insertEntries({ a: { pointId: 'point-1' } });
 
   expect(await getLatestLogEntry(database)).toMatchObject({

@@ -35,12 +35,17 @@ export const updateMeasurementNote = async (
   if (rowCount === 0) throw new RangeError(`No measurement has id "${id}"`);
 };
 
+/** Also reopens the route step that the measurement completed at its old point. */
 export const updateMeasurementPoint = async (
   executor: SqlExecutor,
   id: string,
   pointId: string | null,
 ): Promise<void> => {
   await executor.run('UPDATE measurements SET pointId = ? WHERE id = ?', [pointId, id]);
+  await executor.run(
+    'DELETE FROM inspectionRouteSteps WHERE measurementId = ? AND pointId IS NOT ?',
+    [id, pointId],
+  );
 };
 
 /** Deletes all the rows or none, and returns the paths of their photos and thumbnails. */

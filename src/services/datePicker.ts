@@ -2,8 +2,6 @@ import type { ComponentType } from 'react';
 
 export interface DatePickerProps {
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   colorScheme: 'dark' | 'light';
   accentColor: string;
   onSelect(date: Date): void;

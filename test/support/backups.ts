@@ -1,10 +1,11 @@
 import { createBackup } from '@/actions/backup/createBackup';
 import { inspectBackup } from '@/actions/backup/inspectBackup';
 import { restoreBackup } from '@/actions/backup/restoreBackup';
-import { insertJobRecords, insertPointRecords } from '@/database/backup';
 import { insertBaseline } from '@/database/baselines';
 import { upsertCalibrations } from '@/database/calibrations';
+import { insertJobs } from '@/database/jobs';
 import { insertMeasurements } from '@/database/measurements';
+import { insertPoints } from '@/database/points';
 import { writeFile } from '@/services/files';
 
 import { encodeDataUri } from '../../dev/fakes/files';
@@ -65,8 +66,8 @@ export const SAMPLE_DATA = {
 export const writeUserData = async ({ database, files }, data) => {
   const { baselines = [], jobs = [], points = [], measurements = [], calibrations = [] } = data;
   for (const baseline of baselines) await insertBaseline(database, baseline);
-  await insertJobRecords(database, jobs);
-  await insertPointRecords(database, points);
+  await insertJobs(database, jobs);
+  await insertPoints(database, points);
   await insertMeasurements(database, measurements);
   await upsertCalibrations(database, calibrations);
   for (const [path, base64] of Object.entries<string>(data.photos ?? {})) {

@@ -1,27 +1,28 @@
+import { cacheCalibrations } from '@/actions/calibration';
+import { runJobTransaction } from '@/actions/jobTransaction';
 import type { TaskOptions } from '@/actions/progress';
 import { sweepPhotos } from '@/actions/sweepPhotos';
 import {
   attachDetachedMeasurement,
   getNextPointPositions,
-  insertJobRecords,
-  insertPointRecords,
   selectNewRecords,
 } from '@/database/backup';
 import { insertBaseline, isBaselineNameInUse } from '@/database/baselines';
-import { upsertCalibrations } from '@/database/calibrations';
+import { deleteCalibrations, listCalibrations, upsertCalibrations } from '@/database/calibrations';
+import { insertJobs } from '@/database/jobs';
 import { findUnreferencedPaths, insertMeasurements } from '@/database/measurements';
+import { insertPoints } from '@/database/points';
 import { buildRestoredName } from '@/domain/backup/restoredName';
+import type { Calibration, CalibrationKey } from '@/domain/measurements/measurement';
 import type { SqlExecutor } from '@/services/database';
 import { type FileStore, withFileReader, writeFile } from '@/services/files';
 import type { Services } from '@/services/services';
-import { markDataChanged } from '@/stores/data.store';
 
-import {
-  canApplyCalibration,
-  discardInspectedBackup,
-  INSPECTED_BACKUP_PATH,
-} from './inspectBackup';
+import { canApplyCalibration, INSPECTED_BACKUP_PATH } from './inspectBackup';
 import { type BackupArchive, openBackup } from './openBackup';
+
+/** The scale corrects the density that the diagonal gives, so the two are replaced together. */
+const RULER_KEYS: CalibrationKey[] = ['rulerScale', 'screenDiagonalIn'];
 
 const restoreBaselines = (executor: SqlExecutor, archive: BackupArchive): Promise<void> =>
   archive.forEachBatch('baselines', async (baselines) => {
@@ -36,7 +37,7 @@ const restoreBaselines = (executor: SqlExecutor, archive: BackupArchive): Promis
 
 const restoreJobs = (executor: SqlExecutor, archive: BackupArchive): Promise<void> =>
   archive.forEachBatch('jobs', async (jobs) =>
-    insertJobRecords(executor, await selectNewRecords(executor, 'jobs', jobs)),
+    insertJobs(executor, await selectNewRecords(executor, 'jobs', jobs)),
   );
 
 /** New points follow those that their job already has. Returns the ids of the new points. */
@@ -51,7 +52,7 @@ const restorePoints = async (
       ...point,
       position: point.position + (nextPositions.get(point.jobId) ?? 0),
     }));
-    await insertPointRecords(executor, newPoints);
+    await insertPoints(executor, newPoints);
     for (const { id } of newPoints) newPointIds.add(id);
   });
   return newPointIds;
@@ -92,6 +93,16 @@ const restoreMeasurements = (
     }
   });
 
+const restoreCalibrations = async (
+  executor: SqlExecutor,
+  calibrations: Calibration[],
+): Promise<void> => {
+  if (calibrations.some(({ key }) => RULER_KEYS.includes(key))) {
+    await deleteCalibrations(executor, RULER_KEYS);
+  }
+  await upsertCalibrations(executor, calibrations);
+};
+
 /**
  * Adds the records of the backup that `inspectBackup` last accepted, in one transaction. A record
  * whose id is already on this phone stays as it is, so a second restore changes nothing.
@@ -101,9 +112,9 @@ export const restoreBackup = async (
   { appliesCalibration }: { appliesCalibration: boolean },
   taskOptions: TaskOptions = {},
 ): Promise<void> => {
-  const { database, files } = services;
+  const { files } = services;
   try {
-    await database.transaction((executor) =>
+    const calibrations = await runJobTransaction(services, (executor) =>
       withFileReader(files.cache, INSPECTED_BACKUP_PATH, async (reader) => {
         const archive = await openBackup(reader, taskOptions);
         await restoreBaselines(executor, archive);
@@ -111,14 +122,14 @@ export const restoreBackup = async (
         const newPointIds = await restorePoints(executor, archive);
         await restoreMeasurements(executor, archive, files.document, newPointIds);
         if (appliesCalibration && canApplyCalibration(services, archive.manifest)) {
-          await upsertCalibrations(executor, archive.manifest.calibrations);
+          await restoreCalibrations(executor, archive.manifest.calibrations);
         }
+        return listCalibrations(executor);
       }),
     );
+    cacheCalibrations(calibrations);
   } catch (error) {
     await sweepPhotos(services);
     throw error;
   }
-  markDataChanged();
-  await discardInspectedBackup(services);
 };

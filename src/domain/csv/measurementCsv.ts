@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns';
 import { unparse } from 'papaparse';
 
 import { getFileName } from '@/domain/fileNames';
+import { getToolUnitSystem } from '@/domain/jobs/trend';
 import type { LogEntry } from '@/domain/measurements/logEntry';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { formatSignificant } from '@/domain/numbers/format';
@@ -33,8 +34,7 @@ const formatLines = (rows: string[][], separator: CsvSeparator): string =>
 
 /** One [value name, value, unit] for each value and each text field. */
 const listValueCells = (measurement: Measurement, options: CsvOptions): string[][] => {
-  // A Reader value keeps the unit that the user confirmed.
-  const unitSystem = measurement.tool === 'ocr' ? 'metric' : options.unitSystem;
+  const unitSystem = getToolUnitSystem(measurement.tool, options.unitSystem);
   const decimalSeparator = options.separator === ';' ? ',' : '.';
 
   const numberCells = Object.entries(measurement.values).map(([name, storedValue]) => {

@@ -10,8 +10,6 @@ const AndroidDatePicker = (props: DatePickerProps) => {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: props.value,
-      minimumDate: props.minimumDate,
-      maximumDate: props.maximumDate,
       onValueChange: (_event, date) => props.onSelect(date),
       onDismiss: props.onDismiss,
     }),
@@ -25,8 +23,6 @@ const IosDatePicker = (props: DatePickerProps) => (
     mode="date"
     display="inline"
     value={props.value}
-    minimumDate={props.minimumDate}
-    maximumDate={props.maximumDate}
     themeVariant={props.colorScheme}
     accentColor={props.accentColor}
     onValueChange={(_event, date) => props.onSelect(date)}
