@@ -32,7 +32,8 @@ export const findDatePreset = (range: DateRange, now: Date): DatePreset | undefi
 
 /** Sets one end, and moves the other to the same day if the two would cross. */
 export const setRangeEnd = (range: DateRange, end: keyof DateRange, day: string): DateRange => {
-  const { fromDate, toDate } = { ...range, [end]: day };
+  const fromDate = end === 'fromDate' ? day : range.fromDate;
+  const toDate = end === 'toDate' ? day : range.toDate;
   return fromDate && toDate && fromDate > toDate
     ? { fromDate: day, toDate: day }
     : { fromDate, toDate };
