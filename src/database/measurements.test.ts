@@ -1,6 +1,13 @@
-import { buildMeasurement } from '../../test/support/records';
+import { buildJob, buildMeasurement, buildPoint } from '../../test/support/records';
 import { createMigratedDatabase } from '../../test/support/testDatabase';
-import { getMeasurement, insertMeasurement, updateMeasurementNote } from './measurements';
+import { insertJobs } from './jobs';
+import {
+  getMeasurement,
+  insertMeasurement,
+  updateMeasurementNote,
+  updateMeasurementPoint,
+} from './measurements';
+import { insertPoints } from './points';
 
 let database;
 
@@ -44,6 +51,19 @@ it.each([
   await expect(insertMeasurement(database, buildMeasurement(overrides))).rejects.toThrow(
     expectedMessage,
   );
+});
+
+it('reopens the route step of a measurement that moves to another point', async () => {
+  await insertJobs(database, [buildJob()]);
+  await insertPoints(database, [buildPoint(), buildPoint({ id: 'point-2' })]);
+  await insertMeasurement(database, buildMeasurement({ pointId: 'point-1' }));
+  await database.runScript(`
+    INSERT INTO inspectionRoutes VALUES ('job-1', '2027-02-03T08:00:00.000Z');
+    INSERT INTO inspectionRouteSteps VALUES ('job-1', 'point-1', 'saved', 'measurement-1');`);
+
+  await updateMeasurementPoint(database, 'measurement-1', 'point-2');
+
+  expect(await database.query('SELECT * FROM inspectionRouteSteps')).toEqual([]);
 });
 
 it('rejects a note for a measurement that was deleted', async () => {

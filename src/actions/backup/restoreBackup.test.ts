@@ -2,7 +2,7 @@ import { getBaseline } from '@/database/baselines';
 import { getMeasurement, updateMeasurementNote } from '@/database/measurements';
 import { readSettings, writeSetting } from '@/database/settings';
 
-import { resetControls, setControls } from '../../../dev/simulator/controls';
+import { setControls } from '../../../dev/simulator/controls';
 import {
   createBackupBytes,
   inspectBytes,
@@ -23,7 +23,6 @@ let source;
 let target;
 
 beforeEach(async () => {
-  resetControls();
   source = await createStorageServices();
   target = await createStorageServices();
   await writeUserData(source, SAMPLE_DATA);
@@ -128,6 +127,21 @@ describe('calibration', () => {
     await transferData(false);
 
     expect((await readUserData(target)).calibrations).toEqual([]);
+  });
+
+  it('does not combine a ruler scale with the screen diagonal of this phone', async () => {
+    const rulerScale = { ...SAMPLE_DATA.calibrations[0], key: 'rulerScale' };
+    await writeUserData(source, { calibrations: [rulerScale] });
+    await writeUserData(target, {
+      calibrations: [{ ...rulerScale, key: 'screenDiagonalIn', value: 6 }],
+    });
+
+    await transferData();
+
+    expect((await readUserData(target)).calibrations).toEqual([
+      SAMPLE_DATA.calibrations[0],
+      rulerScale,
+    ]);
   });
 
   it('is not applied on another device model', async () => {
