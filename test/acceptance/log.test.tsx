@@ -1,3 +1,5 @@
+import '../support/flashList';
+
 import { FlashList } from '@shopify/flash-list';
 import { subDays } from 'date-fns';
 import { act, fireEvent, screen } from 'expo-router/testing-library';

@@ -1,4 +1,4 @@
-// FlashList renders no row until it has measured its layout, which Jest does not have.
+// Jest has no layout, so FlashList would see rows of no height and load every page at once.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
   return {

@@ -1,5 +1,3 @@
-import './flashList';
-
 import { screen } from 'expo-router/testing-library';
 
 import { writeUserData } from './backups';
