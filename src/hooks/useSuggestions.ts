@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { createDisplaySuggestion, findDisplayUnit } from '@/domain/reader/display';
 import type { ConfirmedFields, SuggestedItem } from '@/domain/reader/fieldItems';
 import type { ReaderSubject } from '@/domain/reader/frame';
-import type { Region } from '@/domain/reader/region';
+import { containsPoint, getCenter, type Region } from '@/domain/reader/region';
 import type { Suggestion } from '@/domain/reader/suggestion';
 
 import type { Capture } from './useCapture';
@@ -42,6 +42,11 @@ export const useSuggestions = (
   const plate = text.status === 'done' ? text.result : { suggestions: [], unusedUnits: [] };
   const reading = display.status === 'done' ? display.result : null;
   const unit = (frame && findDisplayUnit(plate, frame)) ?? defaultUnit;
+  const textItems = plate.suggestions.map((suggestion, index) =>
+    createItem(suggestion, `text/${index}`),
+  );
+  const isInFrame = ({ suggestion }: SuggestedItem): boolean =>
+    frame !== null && containsPoint(frame, getCenter(suggestion.region));
 
   return {
     text,
@@ -52,8 +57,7 @@ export const useSuggestions = (
       frame &&
       reading &&
       createItem(createDisplaySuggestion(reading, frame, unit), `display/${reading.text}`),
-    textItems: plate.suggestions.map((suggestion, index) =>
-      createItem(suggestion, `text/${index}`),
-    ),
+    // Text recognition's own reading of the display is listed next to the decoder's.
+    textItems: [...textItems.filter(isInFrame), ...textItems.filter((item) => !isInFrame(item))],
   };
 };

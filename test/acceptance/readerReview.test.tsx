@@ -132,7 +132,7 @@ describe('nameplate', () => {
     const app = await captureNameplate();
     await press(/^Altitude .* choose one$/);
     expect(getButton('Confirm')).toBeDisabled();
-    await press('1000', 'radio');
+    await press('1000 m', 'radio');
     await press('Confirm');
     await press('Save');
     expect(await app.listMeasurements()).toMatchObject([{ values: { Altitude: 1000 } }]);

@@ -1,17 +1,16 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { Panel } from '@/components/display/Panel';
 import type { SuggestedItem } from '@/domain/reader/fieldItems';
 import { acceptSuggestion } from '@/domain/reader/fields';
-import { expandRegion, getBoundingRegion, type Region, scaleRegion } from '@/domain/reader/region';
+import { expandRegion, getBoundingRegion, type Region } from '@/domain/reader/region';
 import type { TemporaryImage } from '@/services/images';
 
 import { AdjustableFrame } from './AdjustableFrame';
 import { OVERLAY_COLORS } from './overlayColors';
-import { getRegionStyle, PhotoCrop } from './PhotoCrop';
+import { PhotoCrop } from './PhotoCrop';
+import { getBoxStyle, TextBox } from './TextBox';
 
-const WINDOW_HEIGHT_SHARE = 0.36;
-const BOX_PADDING_DP = 2;
 const BOX_HIT_SLOP_DP = 6;
 /** The margin around the recognised text, as a share of the photo's width. */
 const TEXT_MARGIN = 0.05;
@@ -38,7 +37,6 @@ export const AnnotatedPhoto = ({
   frame,
   onFrameChange,
 }: AnnotatedPhotoProps) => {
-  const { height: windowHeight } = useWindowDimensions();
   const textRegions = items.map(({ suggestion }) => suggestion.region);
   const visibleRegion =
     frame || items.length === 0
@@ -55,45 +53,32 @@ export const AnnotatedPhoto = ({
         hitSlop={BOX_HIT_SLOP_DP}
         onPress={() => onPressItem(item)}
         className="active:opacity-50"
-        style={getRegionStyle(
-          expandRegion(scaleRegion(item.suggestion.region, scale), BOX_PADDING_DP),
-        )}
+        style={getBoxStyle(item.suggestion.region, scale)}
       >
-        {/* The dark outer line keeps the box visible on a bright plate. */}
-        <View className="flex-1 rounded-[5px] border border-black/60">
-          <View
-            className="flex-1 rounded border-[1.5px]"
-            style={{
-              borderColor: getBoxColor(item),
-              backgroundColor: `${getBoxColor(item)}${item.field ? '55' : '1a'}`,
-            }}
-          />
-        </View>
+        <TextBox color={getBoxColor(item)} isFilled={item.field !== undefined} />
       </Pressable>
     ));
 
   return (
-    <View>
-      <Panel minHeight={windowHeight * WINDOW_HEIGHT_SHARE}>
-        {(viewSize) => (
-          <PhotoCrop photo={photo} region={visibleRegion} viewSize={viewSize}>
-            {(scale) =>
-              frame ? (
-                <AdjustableFrame
-                  frame={frame}
-                  photoSize={photo}
-                  scale={scale}
-                  onChange={onFrameChange}
-                >
-                  {renderBoxes(scale)}
-                </AdjustableFrame>
-              ) : (
-                renderBoxes(scale)
-              )
-            }
-          </PhotoCrop>
-        )}
-      </Panel>
-    </View>
+    <Panel>
+      {(viewSize) => (
+        <PhotoCrop photo={photo} region={visibleRegion} viewSize={viewSize}>
+          {(scale) =>
+            frame ? (
+              <AdjustableFrame
+                frame={frame}
+                photoSize={photo}
+                scale={scale}
+                onChange={onFrameChange}
+              >
+                {renderBoxes(scale)}
+              </AdjustableFrame>
+            ) : (
+              renderBoxes(scale)
+            )
+          }
+        </PhotoCrop>
+      )}
+    </Panel>
   );
 };

@@ -5,7 +5,7 @@ import { NumberField } from '@/components/controls/NumberField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/controls/TextField';
 import { FormSheet } from '@/components/layout/FormSheet';
-import { formatSignificant } from '@/domain/numbers/format';
+import { formatSignificant, joinUnit } from '@/domain/numbers/format';
 import { MAX_READING_DIGITS } from '@/domain/reader/description';
 import type { ItemContent } from '@/domain/reader/fieldItems';
 import {
@@ -20,7 +20,7 @@ import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import type { TemporaryImage } from '@/services/images';
 
-import { ChoiceRow } from './ChoiceRow';
+import { CommonUnits } from './CommonUnits';
 import { ComparisonRow } from './ComparisonRow';
 import { SuggestionSource } from './SuggestionSource';
 
@@ -28,9 +28,6 @@ const KINDS = [
   { value: 'quantity', label: 'Number' },
   { value: 'text', label: 'Text' },
 ] as const;
-
-/** Common on meters, and mostly hard to type on a phone. */
-const COMMON_UNITS = ['kWh', 'm³', 'V', 'A', '°C', 'bar', 'h', 'm³/h', 'Ω', '°F', 'µA'];
 
 interface FieldSheetProps {
   content: ItemContent;
@@ -109,9 +106,9 @@ export const FieldSheet = ({
       ) : (
         <>
           {choices.length > 1 && (
-            <ChoiceRow
+            <SegmentedControl
               label="Possible values"
-              choices={choices}
+              options={choices.map((choice) => ({ value: choice, label: joinUnit(choice, unit) }))}
               value={numberProps.value}
               onChange={numberProps.onChangeText}
             />
@@ -143,9 +140,7 @@ export const FieldSheet = ({
           </View>
         )}
       </View>
-      {kind === 'quantity' && initial.unit === '' && (
-        <ChoiceRow label="Common units" choices={COMMON_UNITS} value={unit} onChange={setUnit} />
-      )}
+      {kind === 'quantity' && initial.unit === '' && <CommonUnits unit={unit} onChange={setUnit} />}
       <SegmentedControl label="Save as" options={KINDS} value={kind} onChange={setKind} />
     </FormSheet>
   );

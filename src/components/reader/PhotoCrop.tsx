@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { Image, View, type ViewStyle } from 'react-native';
 
 import { getCenter, getFitScale, type Region, type Size } from '@/domain/reader/region';
 import type { TemporaryImage } from '@/services/images';
@@ -14,8 +14,13 @@ interface PhotoCropProps {
 }
 
 /** Positions a region, given in dp, inside its parent. */
-export const getRegionStyle = ({ x, y, width, height }: Region) =>
-  ({ position: 'absolute', left: x, top: y, width, height }) as const;
+export const getRegionStyle = ({ x, y, width, height }: Region): ViewStyle => ({
+  position: 'absolute',
+  left: x,
+  top: y,
+  width,
+  height,
+});
 
 export const PhotoCrop = ({ photo, region, viewSize, children }: PhotoCropProps) => {
   const scale = getFitScale(region, viewSize);

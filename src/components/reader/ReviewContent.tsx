@@ -48,7 +48,9 @@ export const ReviewContent = ({
   return (
     <>
       {displayItem && (
-        <Section>
+        <Section
+          footer={displayItem.suggestion.warning && !displayItem.field ? FRAME_HINT : undefined}
+        >
           <FieldRow item={displayItem} isProminent {...rowProps} />
         </Section>
       )}

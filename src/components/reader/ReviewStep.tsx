@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { saveMeasurementWithPhoto } from '@/actions/readerPhotos';
+import { IconButton } from '@/components/controls/IconButton';
 import { AppText } from '@/components/display/AppText';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { FormSheet } from '@/components/layout/FormSheet';
@@ -23,6 +25,7 @@ import { useSuggestions } from '@/hooks/useSuggestions';
 import { AnnotatedPhoto } from './AnnotatedPhoto';
 import { ComparisonRow } from './ComparisonRow';
 import { ReviewContent } from './ReviewContent';
+import { ReviewLayout } from './ReviewLayout';
 import { type SubjectProps, SubjectSelector } from './SubjectSelector';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -98,16 +101,11 @@ export const ReviewStep = ({
   );
   if (confirmedFields.size > 1) saveControl.label = `Save ${confirmedFields.size} fields`;
 
-  const photoActions = [
-    { icon: 'rotate-right', label: 'Rotate photo', onPress: rotate, isDisabled: isLocked },
-    { icon: 'magnify-plus-outline', label: 'Enlarge photo', onPress: () => setDialog('zoom') },
-  ] as const;
-
   return (
     <ToolLayout
       toolId="reader"
       leadingAction={{ icon: 'arrow-left', label: 'Back', onPress: requestFinish }}
-      actions={capture ? [...photoActions] : []}
+      isScrollable={false}
       controls={{
         left: {
           icon: 'camera-retake-outline',
@@ -122,27 +120,47 @@ export const ReviewStep = ({
         right: { icon: 'keyboard-outline', label: 'Type', onPress: onEnterManually },
       }}
     >
-      {capture && (
-        <>
-          <SubjectSelector {...subjectProps} />
-          <AnnotatedPhoto
-            photo={capture.photo}
-            items={suggestions.textItems}
-            onPressItem={onEdit}
-            frame={suggestions.frame}
-            onFrameChange={suggestions.setFrame}
-          />
-        </>
-      )}
-      <ReviewContent
-        suggestions={suggestions}
-        confirmedFields={confirmedFields}
-        comparison={comparison}
-        onEdit={onEdit}
-        onToggle={toggleItem}
-        onRetake={requestFinish}
-        onEnterManually={onEnterManually}
-      />
+      <ReviewLayout
+        photo={
+          capture && (
+            <>
+              <View className="flex-row items-center">
+                <View className="flex-1 pr-1">
+                  <SubjectSelector {...subjectProps} />
+                </View>
+                <IconButton
+                  icon="rotate-right"
+                  label="Rotate photo"
+                  onPress={rotate}
+                  isDisabled={isLocked}
+                />
+                <IconButton
+                  icon="magnify-plus-outline"
+                  label="Enlarge photo"
+                  onPress={() => setDialog('zoom')}
+                />
+              </View>
+              <AnnotatedPhoto
+                photo={capture.photo}
+                items={suggestions.textItems}
+                onPressItem={onEdit}
+                frame={suggestions.frame}
+                onFrameChange={suggestions.setFrame}
+              />
+            </>
+          )
+        }
+      >
+        <ReviewContent
+          suggestions={suggestions}
+          confirmedFields={confirmedFields}
+          comparison={comparison}
+          onEdit={onEdit}
+          onToggle={toggleItem}
+          onRetake={requestFinish}
+          onEnterManually={onEnterManually}
+        />
+      </ReviewLayout>
       {dialog === 'zoom' && capture && (
         <ZoomablePhoto uri={capture.photo.uri} onClose={closeDialog} />
       )}

@@ -6,7 +6,9 @@ import { expandRegion } from '@/domain/reader/region';
 import type { Suggestion } from '@/domain/reader/suggestion';
 import type { TemporaryImage } from '@/services/images';
 
+import { OVERLAY_COLORS } from './overlayColors';
 import { PhotoCrop } from './PhotoCrop';
+import { getBoxStyle, TextBox } from './TextBox';
 
 const HEIGHT_DP = 96;
 /** The margin around the text, as a share of the photo's width. */
@@ -35,7 +37,15 @@ export const SuggestionSource = ({ photo, suggestion }: SuggestionSourceProps) =
   return (
     <View className="gap-2">
       <Panel label="The part of the photo that was read" minHeight={HEIGHT_DP}>
-        {(viewSize) => <PhotoCrop photo={photo} region={region} viewSize={viewSize} />}
+        {(viewSize) => (
+          <PhotoCrop photo={photo} region={region} viewSize={viewSize}>
+            {(scale) => (
+              <View style={getBoxStyle(suggestion.region, scale)}>
+                <TextBox color={OVERLAY_COLORS.accent} />
+              </View>
+            )}
+          </PhotoCrop>
+        )}
       </Panel>
       {warning && <Banner tone="warning" message={warning} />}
     </View>

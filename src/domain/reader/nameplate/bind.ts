@@ -70,6 +70,16 @@ const isSameQuantity = (heading: PlateUnit, unit: PlateUnit): boolean =>
   heading.name === unit.name ||
   (heading.symbol === '' ? unit.symbol === '%' : heading.symbol === unit.symbol);
 
+/** The units of a number between two of them. In "HP 7.5/5.6 kW", each has one number. */
+const combineUnits = (
+  heading: PlateUnit,
+  unit: PlateUnit,
+  { numbers }: TokenOf<'number'>,
+): PlateUnit[] =>
+  numbers.length === 2 && heading.name === 'Power' && heading.symbol !== unit.symbol
+    ? [heading, unit]
+    : [{ name: heading.name, symbol: unit.symbol }];
+
 const bindAttachedAndRepeatedUnits = (tokens: readonly Token[], bindings: Bindings): void => {
   tokens.forEach((number, index) => {
     const [heading, unit] = [tokens[index - 1], tokens[index + 1]];
@@ -86,7 +96,7 @@ const bindAttachedAndRepeatedUnits = (tokens: readonly Token[], bindings: Bindin
     const isRepeated =
       hasHeading && !headsNextNumber && (repeatsUnit || tokens[index + 2]?.type !== 'number');
     if (!unit.isAttached && !isRepeated) return;
-    const units = hasHeading ? [{ ...unit.units[0], name: heading.units[0].name }] : unit.units;
+    const units = hasHeading ? combineUnits(heading.units[0], unit.units[0], number) : unit.units;
     bindings.set(number, { units, suffixRegion: unit.region }).set(unit, {});
     if (hasHeading) bindings.set(heading, {});
   });

@@ -66,6 +66,9 @@ testLines('lists, ranges and fractions', [
   ['kW(HP) 7.5(10)', 'Power: 7.5 kW', 'Power: 10 hp'],
   ['V/Ph/Hz 400/3/50', 'Voltage: 400 V', 'Phases: 3', 'Frequency: 50 Hz'],
   ['3x230/400V', 'Phases: 3', 'Voltage: 230 V', 'Voltage: 400 V'],
+  ['HP 7.5/5.6 kW', 'Power: 7.5 hp', 'Power: 5.6 kW'],
+  ['H.P. 1/3', 'Power: 0.333333 hp'],
+  ['RPM 1725 HP 1/2', 'Speed: 1725 rpm', 'Power: 0.5 hp'],
   ['3/4 HP', 'Power: 0.75 hp'],
   ['HP 1-1/2', 'Power: 1.5 hp'],
   ['1 1/2"', 'Length: 1.5 in'],
@@ -87,6 +90,7 @@ testLines('misread characters', [
   ['7,S kW', 'Power: 7.5 kW (corrected)'],
   ['12O4', 'Value: 1204 (corrected)'],
   ['1P5S', 'Ingress protection: "IP55" (corrected)'],
+  ['230A/400Y V', 'Voltage delta: 230 V', 'Voltage star: 400 V'],
   ['cos p 0,85', 'Power factor: 0.85'],
 ]);
 
@@ -96,6 +100,10 @@ testLines('ambiguous text', [
   ['0,125 A', 'Current: 0.125 A'],
   ['1 450 rpm', 'Speed: 1450 or 450 rpm'],
   ['rpm 1 450', 'Speed: 1450 or 1 rpm'],
+  ['7, 5 kW', 'Power: 7.5 or 5 kW'],
+  ['kW 7 .5', 'Power: 7.5 or 7 kW'],
+  ['04512 6 kWh', 'Energy: 45126 or 4512.6 kWh'],
+  ['0 4 5 1 2 6 m3', 'Volume: 45126 or 4512.6 m³'],
   ['P.F. 82', 'Power factor: 82 % (uncertain)'],
   ['- 12.5 °C', 'Temperature: -12.5 °C (uncertain)'],
   ['V 400 Hz', 'Voltage: 400 V (uncertain)'],
@@ -113,6 +121,8 @@ testLines('units before or after their numbers', [
   ['PF 82%', 'Power factor: 82 %'],
   ['Un 400 V In 14.8 A', 'Voltage: 400 V', 'Current: 14.8 A'],
   ['EFF 91.7 RPM 1770', 'Efficiency: 91.7 %', 'Speed: 1770 rpm'],
+  ['PS 16 bar', 'Pressure: 16 bar', 'Text: "PS"'],
+  ['Hz 50 400 V', 'Frequency: 50 Hz', 'Voltage: 400 V'],
   ['40C AMB', 'Ambient temperature: 40 °C'],
 ]);
 
@@ -129,6 +139,8 @@ testLines('text fields', [
   ['IEC/EN 60034-1', 'Standard: "IEC/EN 60034-1"'],
   ['03/2019', 'Date: "03/2019"'],
   ['W22', 'Text: "W22"'],
+  ['M3BP 160MLA 4', 'Text: "M3BP 160MLA 4"'],
+  ['Type: ABC-1, 230 V', 'Type: "ABC-1"', 'Voltage: 230 V'],
   ['132M-4', 'Text: "132M-4"'],
   ['12-34-56', 'Text: "12-34-56"'],
   ['1.2.3', 'Text: "1.2.3"'],

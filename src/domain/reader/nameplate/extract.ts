@@ -61,16 +61,18 @@ const createQuantities = (token: TokenOf<'number'>, binding: Binding): QuantityS
     };
   });
 
-/** Without a unit, "10-04" and "B52" are more likely designations than numbers. */
-const isQuantity = (token: TokenOf<'number'>, bindings: Bindings): boolean =>
-  bindings.has(token) || (token.numbers.length === 1 && !/^[a-z]|[IlSB]/i.test(token.text));
+/** Without a unit, "10-04", "B52" and the 4 of "160MLA 4" are designations, not quantities. */
+const isDesignation = (token: TokenOf<'number'>, previous: Token | undefined): boolean =>
+  token.numbers.length > 1 ||
+  /^[a-z]|[IlSB]/i.test(token.text) ||
+  (previous?.type === 'word' && !previous.isRedundant && /^\d\d?$/.test(token.text));
 
 /** Offers a sequence of tokens that belong to no field as plain text. */
 const createUnnamedText = (tokens: readonly Token[]): Suggestion[] => {
   const hasContent = tokens.some(
     (token) =>
       token.type === 'number' ||
-      (token.type === 'word' && !token.isRedundant && /\w.*\w/.test(token.text)),
+      (token.type === 'word' && !token.isRedundant && /\d|\w.*\w/.test(token.text)),
   );
   if (!hasContent) return [];
   const text = tokens.map((token) => token.text).join(' ');
@@ -84,7 +86,10 @@ const createLineSuggestions = (tokens: readonly Token[], bindings: Bindings): Su
   for (const token of tokens) {
     if (token.type === 'field') {
       suggestions.push(...createUnnamedText(unusedTokens.splice(0)), token.suggestion);
-    } else if (token.type === 'number' && isQuantity(token, bindings)) {
+    } else if (
+      token.type === 'number' &&
+      (bindings.has(token) || !isDesignation(token, unusedTokens.at(-1)))
+    ) {
       const quantities = createQuantities(token, bindings.get(token) ?? {});
       suggestions.push(...createUnnamedText(unusedTokens.splice(0)), ...quantities);
     } else if (!bindings.has(token)) {

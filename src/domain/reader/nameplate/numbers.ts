@@ -27,17 +27,23 @@ const DIGIT_BY_LOOKALIKE: Record<string, string> = {
   B: '8',
 };
 
-const CONNECTION_ROLES: Record<string, string> = { Y: 'star', Δ: 'delta', D: 'delta' };
+// Text recognition reads the Δ of "230Δ/400Y" as an A.
+const CONNECTION_ROLES: Record<string, string> = { Y: 'star', Δ: 'delta', D: 'delta', A: 'delta' };
 
 // The last letter is left to the unit in "10l/s", "5Ohm" and "1.15SF".
 const DIGITS = "(?:[\\dOoIlSB]|[.,'](?=[\\dOoIlSB]))*(?:\\d|[Oo](?![hH][mM])|S(?!\\.?F))";
 const THOUSANDS_AFTER_SPACE = '\\d{1,3}(?: 0\\d\\d)(?: \\d{3})*(?:[.,]\\d+)?(?![\\d/])';
 const NUMBER = new RegExp(
-  `^([ΔY] ?)?((?:[+-] ?)?(?:${THOUSANDS_AFTER_SPACE}|${DIGITS}))( ?[ΔY](?![a-zA-Z])|D(?=/))?`,
+  `^([ΔY] ?)?((?:[+-] ?)?(?:${THOUSANDS_AFTER_SPACE}|${DIGITS}))( ?[ΔY](?![a-zA-Z])|D(?=/)|A(?=/\\d+ ?Y))?`,
 );
 const SEPARATOR = /^(?: ?(\.{2,3}|…|÷) ?|( - |-| to )| ?\/ ?| ?(\()(?=[\d.,]+\)))/;
 const SPACED_NUMBER = /^[1-9]\d?(?: [1-9]\d\d)(?: \d{3})*(?:[.,]\d+)?(?![\d/-]| \d)/;
+const SPLIT_DECIMAL = /^(-?\d{1,9})(?:[.,] | [.,] ?)(\d{1,3})(?![\d/-]|[.,]\d)/;
+const SPLIT_COUNTER = /^(\d{1,9}(?: \d{1,2}){0,8}) (\d{1,3})(?![\d.,/-])/;
+const MIN_COUNTER_DIGITS = 5;
 const FRACTION = /^(?:\d{1,2}[ -])?([1-9]|1[135])\/(\d\d?)(?![\d/]|[.,]\d)/;
+/** Keeps 1/64 exact, and 1/3 short. */
+const FRACTION_PRECISION = 6;
 const FRACTION_DENOMINATORS = [2, 3, 4, 6, 8, 10, 12, 15, 16, 20, 32, 64];
 
 export const correctDigits = (text: string): string =>
@@ -116,7 +122,10 @@ export const matchFraction = (text: string): NumberMatch | null => {
   if (numerator >= denominator || isReducible || !FRACTION_DENOMINATORS.includes(denominator)) {
     return null;
   }
-  return createSingleMatch(listCandidates(match[0]), match[0]);
+  const candidates = listCandidates(match[0]).map((value) =>
+    Number(value.toPrecision(FRACTION_PRECISION)),
+  );
+  return createSingleMatch(candidates, match[0]);
 };
 
 /** Matches "1 450", which is either one number or the number `[1, 450].at(partIndex)`. */
@@ -128,4 +137,22 @@ export const matchSpacedNumber = (text: string, partIndex: 0 | -1): NumberMatch 
     [...listCandidates(matchedText), ...listCandidates(partText)],
     matchedText,
   );
+};
+
+/** Matches "7, 5", which is either 7.5 or the number `[7, 5].at(partIndex)`. */
+export const matchSplitDecimal = (text: string, partIndex: 0 | -1): NumberMatch | null => {
+  const match = SPLIT_DECIMAL.exec(text);
+  if (!match) return null;
+  const parts = match.slice(1);
+  return createSingleMatch([Number(parts.join('.')), Number(parts.at(partIndex))], match[0]);
+};
+
+/** Matches the drums of a counter, "0 4 5 1 2 6" or "04512 6", whose last group may be decimals. */
+export const matchSplitCounter = (text: string): NumberMatch | null => {
+  const match = SPLIT_COUNTER.exec(text);
+  if (!match) return null;
+  const parts = [match[1].replace(/ /g, ''), match[2]];
+  const { length } = parts.join('');
+  if (length < MIN_COUNTER_DIGITS || length > MAX_READING_DIGITS) return null;
+  return createSingleMatch([Number(parts.join('')), Number(parts.join('.'))], match[0]);
 };

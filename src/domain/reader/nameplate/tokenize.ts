@@ -10,15 +10,9 @@ import {
   TEXT_LABELS,
   type TextLabel,
 } from './labels';
-import {
-  correctDigits,
-  matchFraction,
-  matchNumbers,
-  matchSpacedNumber,
-  type NumberMatch,
-  type PlateNumber,
-} from './numbers';
-import { matchUnit, type PlateUnit } from './units';
+import { matchNumberBesideUnit } from './numberBesideUnit';
+import { correctDigits, matchNumbers, type PlateNumber } from './numbers';
+import { matchUnit, matchUnitAfter, type PlateUnit } from './units';
 
 type TokenContent =
   | { type: 'number'; numbers: (PlateNumber & { region: Region })[] }
@@ -47,8 +41,7 @@ const LABEL_SEPARATOR = /^[ :.#=-]*/;
 const WORD = /^\S[^ :=]*/;
 const PHASE_COUNT = /^([13])(?: ?[~Øøφ]|-ph(?:ase)?\b| ?[x×](?= ?\d{2,3}(?:[.,]\d)? ?[/V]))/i;
 /** These are also words or formula symbols, so they count as units only after a number. */
-const SUFFIX_ONLY_UNIT = /^(?:in|IN|[thgKLlC"])$/;
-const FRACTION_SYMBOLS = ['hp', 'in'];
+const SUFFIX_ONLY_UNIT = /^(?:in|IN|PS|[thgKLlC"])$/;
 
 /** Replaces typographic variants one for one, so that offsets stay valid. */
 const normalizeText = (text: string): string =>
@@ -67,9 +60,6 @@ const findPattern = <Entry extends { pattern: RegExp }>(
   return entry && match ? { entry, length: match[0].length } : null;
 };
 
-const matchUnitAfter = (text: string, offset: number): PlateUnit | undefined =>
-  matchUnit(text.slice(offset).trimStart())?.units[0];
-
 const startsField = (text: string): boolean => {
   const number = matchNumbers(text);
   const unit = matchUnit(text);
@@ -86,7 +76,7 @@ const matchLabelValue = ({ valuePattern }: TextLabel, text: string): string => {
   const nextField = [...text.matchAll(/ /g)].find(({ index }) =>
     startsField(text.slice(index + 1)),
   );
-  return text.slice(0, nextField?.index);
+  return text.slice(0, nextField?.index).replace(/[,;]$/, '');
 };
 
 const matchLabelledText: Matcher = ({ text, getRegion }) => {
@@ -152,22 +142,16 @@ const matchUnitToken: Matcher = ({ text, tokens, isAfterSpace }) => {
   return { type: 'unit', ...match, isAttached: isAfterNumber && !isAfterSpace };
 };
 
-/** Matches the forms that are one number only beside a unit: "3/4 HP" and "1 450 rpm". */
-const matchNumberBesideUnit = ({ text, tokens }: Cursor): NumberMatch | null => {
+/** The unit that was just read, unless it follows a number of its own. */
+const getHeadingUnit = (tokens: readonly Token[]): PlateUnit | undefined => {
   const previous = tokens.at(-1);
-  const precedingUnit = previous?.type === 'unit' ? previous.units[0] : undefined;
-  const fraction = matchFraction(text);
-  const units = fraction ? [precedingUnit, matchUnitAfter(text, fraction.length)] : [];
-  if (units.some((unit) => unit && FRACTION_SYMBOLS.includes(unit.symbol))) return fraction;
-
-  const hasHeading = precedingUnit !== undefined && tokens.at(-2)?.type !== 'number';
-  const spaced = matchSpacedNumber(text, hasHeading ? 0 : -1);
-  const hasSuffix = spaced !== null && matchUnitAfter(text, spaced.length) !== undefined;
-  return hasHeading === hasSuffix ? null : spaced;
+  const isAfterNumber = tokens.at(-2)?.type === 'number' && tokens.at(-3)?.type !== 'unit';
+  return previous?.type === 'unit' && !isAfterNumber ? previous.units[0] : undefined;
 };
 
 const matchNumberToken: Matcher = (cursor) => {
-  const match = matchNumberBesideUnit(cursor) ?? matchNumbers(cursor.text);
+  const match =
+    matchNumberBesideUnit(cursor.text, getHeadingUnit(cursor.tokens)) ?? matchNumbers(cursor.text);
   if (!match) return null;
   const remainingText = cursor.text.slice(match.length);
   // "215T" and "132M-4" are designations.

@@ -129,11 +129,18 @@ const SPELLINGS = UNIT_ROWS.flatMap(([name, symbol, ...spellings]) =>
     .map((spelling) => ({ spelling, lowerCase: spelling.toLowerCase(), unit: { name, symbol } })),
 ).sort((first, second) => second.spelling.length - first.spelling.length);
 
+const SPELLINGS_BY_INITIAL = new Map(
+  [...new Set(SPELLINGS.map(({ lowerCase }) => lowerCase[0]))].map((initial) => [
+    initial,
+    SPELLINGS.filter(({ lowerCase }) => lowerCase[0] === initial),
+  ]),
+);
+
 const LETTER = /^[a-zà-öø-ÿ]/i;
 /** After one letter, these make a model code such as "W22" or "A-FJ". */
 const CODE_CONTINUATION = /^(?:[a-zà-öø-ÿ\d]|-[a-z])/i;
 
-export interface UnitMatch {
+interface UnitMatch {
   /** Several for a heading such as "kW/HP" or "kW(HP)". */
   units: PlateUnit[];
   length: number;
@@ -141,7 +148,7 @@ export interface UnitMatch {
 
 const matchSingleUnit = (text: string): UnitMatch | null => {
   const lowerCaseText = text.toLowerCase();
-  const matches = SPELLINGS.filter(
+  const matches = (SPELLINGS_BY_INITIAL.get(lowerCaseText[0]) ?? []).filter(
     ({ spelling, lowerCase }) =>
       (spelling.length === 1 ? text.startsWith(spelling) : lowerCaseText.startsWith(lowerCase)) &&
       !(spelling.length === 1 ? CODE_CONTINUATION : LETTER).test(text.slice(spelling.length)),
@@ -168,3 +175,7 @@ export const matchUnit = (text: string): UnitMatch | null => {
     length: text[length] === ')' ? length + 1 : length,
   };
 };
+
+/** The first unit that follows `offset`, directly or after a space. */
+export const matchUnitAfter = (text: string, offset: number): PlateUnit | undefined =>
+  matchUnit(text.slice(offset).trimStart())?.units[0];
