@@ -2,12 +2,14 @@ import { addMinutes, startOfHour, subHours, subWeeks } from 'date-fns';
 
 import { createBaseline } from '@/actions/baselines';
 import { createJob } from '@/actions/jobs';
-import { addPoints, setActivePoint, updatePoint } from '@/actions/points';
-import { saveMeasurement } from '@/actions/saveMeasurement';
+import { insertMeasurements } from '@/database/measurements';
+import { insertPoints } from '@/database/points';
 import type { AlertLimit, PointTool } from '@/domain/jobs/job';
+import { completeDraft } from '@/domain/measurements/completeDraft';
 import type { MeasurementDraft } from '@/domain/measurements/measurement';
 import { createVibrationDraft } from '@/domain/vibration/draft';
 import type { Services } from '@/services/services';
+import { markDataChanged } from '@/stores/data.store';
 
 import {
   analyzeSampleMachine,
@@ -89,30 +91,34 @@ const prepareDrafts = async (
   return (rmsMps2) => createVibrationDraft(analyze(rmsMps2), baseline);
 };
 
-/** Adds the job "Plant 2" with eight weeks of history, through the app's own actions. */
+/** Adds the job "Plant 2" with eight weeks of history. */
 export const loadSampleJob = async (services: SampleServices): Promise<void> => {
+  const { database, system } = services;
   const job = await createJob(services, 'Plant 2');
   const latestRouteStart = startOfHour(subHours(new Date(), 1));
 
-  for (const [pointIndex, sample] of SAMPLE_POINTS.entries()) {
-    const { name, tool, mountingNote, alertLimit, weeklyValues, latestNote } = sample;
-    const [point] = await addPoints(services, job.id, [name], tool);
-    await updatePoint(services, point.id, { mountingNote, alertLimit });
-    await setActivePoint(services, point.id);
-    const createDraft = await prepareDrafts(services, sample, point.id);
+  for (const [position, sample] of SAMPLE_POINTS.entries()) {
+    const { weeklyValues, latestNote, ...pointFields } = sample;
+    const pointId = system.createId();
+    await insertPoints(database, [
+      { ...pointFields, id: pointId, jobId: job.id, position, baselineId: null, archivedAt: null },
+    ]);
+    const createDraft = await prepareDrafts(services, sample, pointId);
+    const latestTime = addMinutes(latestRouteStart, position * MINUTES_PER_POINT);
 
-    for (const [weekIndex, value] of weeklyValues.entries()) {
+    const measurements = weeklyValues.map((value, weekIndex) => {
       const ageWeeks = weeklyValues.length - 1 - weekIndex;
-      const takenAt = addMinutes(
-        subWeeks(latestRouteStart, ageWeeks),
-        pointIndex * MINUTES_PER_POINT,
+      return completeDraft(
+        { ...createDraft(value), note: ageWeeks === 0 ? latestNote : '' },
+        {
+          id: system.createId(),
+          takenAt: subWeeks(latestTime, ageWeeks).toISOString(),
+          deviceModel: system.getDeviceInfo().model,
+          pointId,
+        },
       );
-      await saveMeasurement(services, {
-        ...createDraft(value),
-        takenAt: takenAt.toISOString(),
-        note: ageWeeks === 0 ? latestNote : '',
-      });
-    }
+    });
+    await insertMeasurements(database, measurements);
   }
-  await setActivePoint(services, null);
+  markDataChanged();
 };

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { saveMeasurement } from '@/actions/saveMeasurement';
 import { undoSave } from '@/actions/undoSave';
 import { describeError } from '@/domain/errors';
-import { type ActivePoint, getMeasurementTool } from '@/domain/jobs/activePoint';
+import { type ActivePoint, isRouteStep } from '@/domain/jobs/activePoint';
 import type { Measurement, MeasurementDraft } from '@/domain/measurements/measurement';
 import type { Services } from '@/services/services';
 import { useJobsStore } from '@/stores/jobs.store';
@@ -36,9 +36,7 @@ const confirmSave = (
   activePoint: ActivePoint | null,
   onUndo?: () => void,
 ): void => {
-  const isRouteStep =
-    activePoint?.inspectionRoute != null &&
-    getMeasurementTool(activePoint.point.tool) === measurement.tool;
+  const isOnRoute = activePoint !== null && isRouteStep(activePoint, measurement.tool);
 
   const undo = async (): Promise<void> => {
     const nextTool = useJobsStore.getState().activePoint?.point.tool;
@@ -50,7 +48,7 @@ const confirmSave = (
     }
     showToast({ tone: 'info', message: 'Removed from the log' });
     onUndo?.();
-    if (isRouteStep && nextTool !== activePoint.point.tool) {
+    if (isOnRoute && nextTool !== activePoint.point.tool) {
       router.replace(getToolRoute(activePoint.point.tool));
     }
   };
@@ -64,7 +62,7 @@ const confirmSave = (
       { label: 'Undo', onPress: undo },
     ],
   });
-  if (isRouteStep) showNextRouteStep(activePoint.job.id, activePoint.point.tool);
+  if (isOnRoute) showNextRouteStep(activePoint.job.id, activePoint.point.tool);
 };
 
 /**

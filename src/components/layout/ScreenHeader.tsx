@@ -14,6 +14,8 @@ export interface ScreenHeaderProps {
 /** Goes to Home when the screen was opened by a link and has nothing below it. */
 export const navigateBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
+const LARGE_TITLE_MAX_LENGTH = 24;
+
 const BACK_ACTION: IconButtonProps = { icon: 'arrow-left', label: 'Back', onPress: navigateBack };
 
 export const ScreenHeader = ({
@@ -24,9 +26,9 @@ export const ScreenHeader = ({
   <View className="min-h-14 flex-row items-center px-1">
     {leadingAction && <IconButton {...leadingAction} />}
     <AppText
-      variant="heading"
+      variant={title.length > LARGE_TITLE_MAX_LENGTH ? 'strong' : 'heading'}
       role="heading"
-      numberOfLines={1}
+      numberOfLines={2}
       maxFontSizeMultiplier={leadingAction ? 1.4 : 1}
       className={`flex-1 ${leadingAction ? 'pl-1' : 'pl-3'}`}
     >

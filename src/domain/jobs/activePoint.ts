@@ -15,3 +15,9 @@ export const getMeasurementTool = (tool: PointTool): MeasurementTool => {
   if (tool === 'exposure') return 'light';
   return tool === 'reader' ? 'ocr' : tool;
 };
+
+/** Whether a save from `tool` completes the active point's step of a route. */
+export const isRouteStep = (
+  { point, inspectionRoute }: ActivePoint,
+  tool: MeasurementTool,
+): boolean => inspectionRoute !== null && getMeasurementTool(point.tool) === tool;
