@@ -21,7 +21,7 @@ type CalibrationServices = Pick<Services, 'database' | 'system'>;
 /** Puts back the calibrations that a change replaced, with their dates and references. */
 export type UndoCalibrationChange = () => Promise<void>;
 
-const cacheCalibrations = (calibrations: Calibration[]): void =>
+export const cacheCalibrations = (calibrations: Calibration[]): void =>
   useCalibrationStore.setState({
     calibrations: Object.fromEntries(calibrations.map((entry) => [entry.key, entry])),
   });
