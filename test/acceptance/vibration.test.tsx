@@ -240,7 +240,7 @@ describe('saving', () => {
     const app = await openVibration();
     await record();
     await press('Note');
-    typeText('Note', 'Warm bearing');
+    fireEvent.changeText(screen.getByPlaceholderText(/Where, what/), 'Warm bearing');
     await press('Save note');
     await press('Save');
     expect(await app.listMeasurements()).toMatchObject([

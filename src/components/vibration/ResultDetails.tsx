@@ -36,7 +36,7 @@ export const ResultDetails = ({ values, peaks }: ResultDetailsProps) => {
           label,
         }))}
       />
-      <Section>
+      <Section title="Largest peaks, RMS">
         {peaks.length === 0 && <ListRow title="No peak stands clear of the noise" />}
         {peaks.map(({ frequencyHz, rmsMps2 }) => (
           <ListRow

@@ -31,6 +31,7 @@ export const VibrationContent = ({ session, onOpenSheet }: VibrationContentProps
             secondaryValue={createDisplayValue('peak', state.live?.peakMps2 ?? null, preferences)}
           />
           {baseline && <BaselineLine baseline={baseline} />}
+          {session.mountingNote !== '' && <Banner tone="info" message={session.mountingNote} />}
           <WindowSlider />
         </>
       );

@@ -33,7 +33,7 @@ export const WaveformChart = ({ waveform, durationS }: WaveformChartProps) => {
       yAxis={{ domain: [-scale, scale], unit: 'm/s²', ticks: [-scale, 0, scale] }}
       minHeight={150}
     >
-      {(plot) => <ChartLine plot={plot} points={points} width={1.25} />}
+      {(plot) => <ChartLine plot={plot} points={points} width={2} />}
     </Chart>
   );
 };

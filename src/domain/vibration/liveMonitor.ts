@@ -5,7 +5,7 @@ import { computeStatistics } from './statistics';
 import type { Waveform } from './waveform';
 import { createWaveform } from './waveform';
 
-export const LIVE_WINDOW_S = 2;
+export const LIVE_WINDOW_S = 1;
 
 // A shorter span gives a sample rate and an RMS that are mostly jitter.
 const MIN_SPAN_S = 0.15;

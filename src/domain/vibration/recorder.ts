@@ -15,6 +15,8 @@ const MIN_ANALYSIS_DURATION_S = 1;
 const MAX_START_DELAY_S = 0.6;
 
 export interface VibrationRecorder extends LiveMonitor {
+  /** Ignores the samples that arrive between the end of the window and unsubscribing. */
+  stop(): void;
   /** Null when too little was recorded. A sensor that fell silent also counts as an interruption. */
   analyze(isStoppedEarly: boolean): VibrationAnalysis | null;
 }
@@ -22,13 +24,18 @@ export interface VibrationRecorder extends LiveMonitor {
 export const createVibrationRecorder = (windowS: number): VibrationRecorder => {
   const samples: VectorSample[] = [];
   const monitor = createLiveMonitor();
+  let isStopped = false;
 
   return {
     append: (sample) => {
+      if (isStopped) return;
       samples.push(sample);
       monitor.append(sample);
     },
     read: monitor.read,
+    stop: () => {
+      isStopped = true;
+    },
     analyze: (isStoppedEarly) => {
       let analysis: VibrationAnalysis;
       try {

@@ -84,12 +84,15 @@ export const useVibrationRecording = (windowS: number): VibrationRecording => {
     const unsubscribe = subscribeToDisplayTicks(() =>
       setTimer({ phase, elapsedS: (performance.now() - startMs) / 1000 }),
     );
-    const timeout = setTimeout(() => setPhase(getNextPhase(phase, windowS)), 1000 * phaseDurationS);
+    const timeout = setTimeout(() => {
+ recorder?.stop();
+ setPhase(getNextPhase(phase, windowS));
+}, 1000 * phaseDurationS);
     return () => {
       unsubscribe();
       clearTimeout(timeout);
     };
-  }, [phase, isRunning, phaseDurationS, windowS]);
+  }, [phase, recorder, isRunning, phaseDurationS, windowS]);
 
   const analysis = useMemo(
     () => (phase.name === 'finished' ? phase.recorder.analyze(phase.isStoppedEarly) : null),

@@ -31,6 +31,8 @@ export interface VibrationSession {
   isBaseline: boolean;
   suggestedBaselineName: string;
   setAsBaseline: (name: string) => Promise<void>;
+  /** The active point's, or ''. */
+  mountingNote: string;
   note: string;
   setNote: (note: string) => void;
   /** The log entry that holds what is on screen. */
@@ -111,6 +113,7 @@ export const useVibrationSession = (windowS: number): VibrationSession => {
     isBaseline,
     suggestedBaselineName: pointWithoutBaseline?.name ?? '',
     setAsBaseline,
+    mountingNote: point?.mountingNote ?? '',
     note,
     setNote,
     savedId: isSaved ? entry.id : null,
