@@ -125,7 +125,7 @@ describe('the point page', () => {
     await press(/Alert limit/);
     typeText('Illuminance', '500');
     await press('Save limit');
-    expect(screen.getByText('The latest reading is below 500 lx, your limit.')).toBeVisible();
+    expect(screen.getByText('Outside your limit: below 500 lx.')).toBeVisible();
   });
 
   it('stores a limit that is typed in imperial units as metric', async () => {

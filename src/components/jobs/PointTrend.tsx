@@ -49,7 +49,7 @@ export const PointTrend = ({ point, trends, trend, onSelectIndex }: PointTrendPr
       {alertLimit && trend.samples.at(-1)?.isOverLimit && (
         <Banner
           tone="warning"
-          message={`The latest reading is ${formatAlertLimit(point, alertLimit, preferences)}, your limit.`}
+          message={`Outside your limit: ${formatAlertLimit(point, alertLimit, preferences)}.`}
         />
       )}
       {alertLimit && !isLimitApplied && (

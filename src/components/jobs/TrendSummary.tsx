@@ -1,3 +1,4 @@
+import { getChangeColor } from '@/components/display/changeColor';
 import { PrimaryReading } from '@/components/display/PrimaryReading';
 import type { DisplayValue } from '@/components/display/Quantity';
 import { formatEntryDay } from '@/components/log/entryDates';
@@ -30,11 +31,8 @@ const getComparison = (trend: Trend, preferences: DisplayPreferences): DisplayVa
 
   if (baseline) {
     const changePercent = computeRmsChangePercent(latest.value, baseline.value);
-    return {
-      label: 'Against baseline',
-      text: formatVibrationText('rmsChange', changePercent, preferences),
-      color: 'warning',
-    };
+    const text = formatVibrationText('rmsChange', changePercent, preferences);
+    return { label: 'Against baseline', text, color: getChangeColor(text) };
   }
   if (previous === undefined) return undefined;
 

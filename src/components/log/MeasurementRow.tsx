@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/display/AppText';
+import { getChangeColor } from '@/components/display/changeColor';
 import { Icon } from '@/components/display/Icon';
 import { getMeasurementIcon } from '@/components/tools/registry';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
@@ -58,7 +59,7 @@ export const MeasurementRow = ({
             {headline}
           </AppText>
           {change !== null && (
-            <AppText variant="label" weight="semibold" color="warning" isNumeric>
+            <AppText variant="label" weight="semibold" color={getChangeColor(change)} isNumeric>
               {change}
             </AppText>
           )}
