@@ -20,6 +20,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'classNam
   isLarge?: boolean;
 }
 
+/** Shrinks with the text, because a digit or a sign that is scrolled out of view misleads. */
+const getLargeFontSize = (text = ''): number =>
+  Math.max(18, Math.min(36, Math.floor(220 / text.length)));
+
 export const TextField = ({
   label,
   isLabelVisible = true,
@@ -67,7 +71,8 @@ export const TextField = ({
           style={{
             color: colors.foreground,
             fontFamily: isLarge ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular,
-            fontSize: isLarge ? 36 : 16,
+            fontSize: isLarge ? getLargeFontSize(inputProps.value) : 16,
+            ...(isLarge && { minHeight: 68 }),
             outlineStyle: 'solid',
             outlineWidth: 0,
           }}
