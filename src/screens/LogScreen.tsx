@@ -14,7 +14,6 @@ import { LogList } from '@/components/log/LogList';
 import type { LogFilter } from '@/domain/measurements/logFilter';
 import { parseReportParameters } from '@/domain/report/reportRoute';
 import { useLogEntries } from '@/hooks/log/useLogEntries';
-import { useLogFilter } from '@/hooks/log/useLogFilter';
 import { useLogSelection } from '@/hooks/log/useLogSelection';
 
 interface LogProps {
@@ -49,8 +48,8 @@ const NoEntries = ({ isLogEmpty, onClearFilter }: NoEntriesProps) => (
 );
 
 const Log = ({ initialFilter }: LogProps) => {
-  const filterState = useLogFilter(initialFilter);
-  const { filter } = filterState;
+  const [filter, setFilter] = useState(initialFilter);
+  const [clearCount, setClearCount] = useState(0);
   const { query, loadNextPage } = useLogEntries(filter);
   const { selectedIds, setSelectedIds, toggleId } = useLogSelection(filter);
   const [exportedFilter, setExportedFilter] = useState<LogFilter | null>(null);
@@ -60,6 +59,12 @@ const Log = ({ initialFilter }: LogProps) => {
   const showsFilterBar =
     query.status !== 'loading' && !(query.status === 'loaded' && query.data.isLogEmpty);
 
+  const clearFilter = (): void => {
+    setFilter({});
+    // A new filter bar starts with an empty search field.
+    setClearCount(clearCount + 1);
+  };
+
   const exportAction: IconButtonProps = {
     icon: 'export-variant',
     label: 'Export',
@@ -67,7 +72,7 @@ const Log = ({ initialFilter }: LogProps) => {
     onPress: () => setExportedFilter(selectedIds ? { ids: selectedIds } : filter),
   };
   const selectAction: IconButtonProps = {
-    icon: 'checkbox-multiple-marked-circle-outline',
+    icon: 'checkbox-marked-circle-outline',
     label: 'Select entries',
     isDisabled: !hasEntries,
     onPress: () => setSelectedIds([]),
@@ -93,7 +98,7 @@ const Log = ({ initialFilter }: LogProps) => {
 
   return (
     <Screen {...header} isScrollable={false}>
-      {showsFilterBar && <LogFilterBar {...filterState} />}
+      {showsFilterBar && <LogFilterBar key={clearCount} filter={filter} onChange={setFilter} />}
       <QueryContent query={query}>
         {(log) =>
           hasEntries ? (
@@ -106,7 +111,7 @@ const Log = ({ initialFilter }: LogProps) => {
               onEndReached={loadNextPage}
             />
           ) : (
-            <NoEntries isLogEmpty={log.isLogEmpty} onClearFilter={filterState.clearFilter} />
+            <NoEntries isLogEmpty={log.isLogEmpty} onClearFilter={clearFilter} />
           )
         }
       </QueryContent>

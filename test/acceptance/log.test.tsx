@@ -49,6 +49,7 @@ describe('filters', () => {
     expect(screen.getByText('No entries match')).toBeOnTheScreen();
     await press('Clear filters');
 
+    expect(screen.getByLabelText('Search notes')).toHaveDisplayValue('');
     expect(listRowTools()).toEqual(['Light']);
   });
 

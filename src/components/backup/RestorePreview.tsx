@@ -63,9 +63,10 @@ export const RestorePreview = ({ preview, onClose }: RestorePreviewProps) => {
     );
     if (!isRestored) return;
     onClose();
+    const addedText = `: ${formatEntryCount(newCounts.measurements)} added`;
     showToast({
       tone: 'success',
-      message: `Backup restored: ${formatEntryCount(newCounts.measurements)} added`,
+      message: `Backup restored${newCounts.measurements > 0 ? addedText : ''}`,
     });
   };
 
@@ -105,7 +106,7 @@ export const RestorePreview = ({ preview, onClose }: RestorePreviewProps) => {
         <Section footer="Sensors differ even between phones of one model. On a new phone, check the calibration against your reference.">
           <SwitchRow
             title="Apply its calibration"
-            subtitle={`Replaces this phone’s ${calibrationLabels.join(', ')}`}
+            subtitle={`Replaces on this phone: ${calibrationLabels.join(', ')}`}
             isOn={appliesCalibration}
             onChange={setAppliesCalibration}
           />

@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
-import { IconButton } from '@/components/controls/IconButton';
-import { TextField } from '@/components/controls/TextField';
 import { getMeasurementIcon } from '@/components/tools/registry';
 import { describeDateRange } from '@/domain/log/dateRange';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
+import type { LogFilter } from '@/domain/measurements/logFilter';
 import { MEASUREMENT_TOOLS } from '@/domain/measurements/measurement';
-import type { LogFilterState } from '@/hooks/log/useLogFilter';
 
 import { DateRangeSheet } from './DateRangeSheet';
 import { FilterChip } from './FilterChip';
 import { JobFilterChips } from './JobFilterChips';
+import { NoteSearchField } from './NoteSearchField';
 
 const TOOL_OPTIONS = MEASUREMENT_TOOLS.map((tool) => ({
   value: tool,
@@ -20,38 +19,19 @@ const TOOL_OPTIONS = MEASUREMENT_TOOLS.map((tool) => ({
   icon: getMeasurementIcon(tool),
 }));
 
-export const LogFilterBar = ({
-  filter,
-  searchText,
-  setSearchText,
-  changeFilter,
-}: LogFilterState) => {
+interface LogFilterBarProps {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+}
+
+export const LogFilterBar = ({ filter, onChange }: LogFilterBarProps) => {
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const dateLabel = describeDateRange(filter, new Date());
+  const changeFilter = (changes: LogFilter): void => onChange({ ...filter, ...changes });
 
   return (
     <View className="gap-2 px-4 pb-1 pt-3">
-      <TextField
-        label="Search notes"
-        isLabelVisible={false}
-        placeholder="Search notes"
-        icon="magnify"
-        value={searchText}
-        onChangeText={setSearchText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        accessory={
-          searchText !== '' && (
-            <IconButton
-              icon="close-circle"
-              label="Clear search"
-              color="secondary"
-              onPress={() => setSearchText('')}
-            />
-          )
-        }
-      />
+      <NoteSearchField search={filter.search} onChange={(search) => changeFilter({ search })} />
       {/* The chips wrap, so that an active filter is never out of sight. */}
       <View className="flex-row flex-wrap gap-2">
         <FilterChip
