@@ -1,25 +1,25 @@
-import { computeRelativeAltitudeM, getReferenceAgeMin, isReferenceStale } from './altitude';
+import { measureAltitude } from './altitude';
 
-describe('computeRelativeAltitudeM', () => {
+const REFERENCE = { p0Hpa: 1013.25, setAt: '2026-01-10T09:00:00.000Z' };
+
+const measureAt = (time, pressureHpa = 1000) =>
+  measureAltitude(pressureHpa, REFERENCE, Date.parse(`2026-01-10T${time}Z`));
+
+describe('measureAltitude with a reference of 1013.25 hPa from 09:00', () => {
   it.each([
-    [1000, 1013.25, 110.9],
-    [1013.25, 1013.25, 0],
-    [1014.25, 1013.25, -8.3],
-  ])('gives for %d hPa and a reference of %d hPa %d m', (pressureHpa, p0Hpa, altitudeM) => {
-    expect(computeRelativeAltitudeM(pressureHpa, p0Hpa)).toBeCloseTo(altitudeM, 1);
+    [1000, 110.9],
+    [1013.25, 0],
+    [1014.25, -8.3],
+  ])('gives for %d hPa %d m', (pressureHpa, altitudeM) => {
+    expect(measureAt('09:00:00', pressureHpa).altitudeM).toBeCloseTo(altitudeM, 1);
   });
-});
-
-describe('isReferenceStale', () => {
-  const reference = { p0Hpa: 1000, setAt: '2026-01-10T09:00:00.000Z' };
 
   it.each([
-    ['08:59:59', false],
-    ['09:29:59', false],
-    ['09:30:00', true],
-    ['08:00:00', true],
-  ])('for a reference from 09:00 is at %s %s', (time, isStale) => {
-    const ageMin = getReferenceAgeMin(reference, Date.parse(`2026-01-10T${time}Z`));
-    expect(isReferenceStale(ageMin)).toBe(isStale);
+    ['08:59:59', 0, false],
+    ['09:29:59', 29, false],
+    ['09:30:00', 30, true],
+    ['08:00:00', null, true],
+  ])('gives at %s an age of %s min, stale: %s', (time, referenceAgeMin, isStale) => {
+    expect(measureAt(time)).toMatchObject({ referenceAgeMin, isStale });
   });
 });
