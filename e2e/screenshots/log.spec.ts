@@ -55,7 +55,7 @@ defineScene('log', { route: '/log' }, async (page, capture) => {
   await tap(page, 'Date: Any date');
   await tap(page, /From/);
   await capture('log-filter-date');
-  await chooseOption(page, 'Last 30 days');
+  await chooseOption(page, '30 days');
   await tap(page, 'Job: All jobs');
   await chooseOption(page, 'Plant 2');
   await tap(page, 'Point: All points');

@@ -84,7 +84,7 @@ describe('filters', () => {
     });
 
     await press('Date: Any date');
-    await press('Last 7 days', 'radio');
+    await press('7 days', 'radio');
 
     expect(listRowTools()).toEqual(['Light']);
   });

@@ -1,4 +1,4 @@
-import { loadCalibrations } from '@/actions/calibration';
+import { cacheCalibrations } from '@/actions/calibration';
 import { runJobTransaction } from '@/actions/jobTransaction';
 import type { TaskOptions } from '@/actions/progress';
 import { sweepPhotos } from '@/actions/sweepPhotos';
@@ -8,7 +8,7 @@ import {
   selectNewRecords,
 } from '@/database/backup';
 import { insertBaseline, isBaselineNameInUse } from '@/database/baselines';
-import { deleteCalibrations, upsertCalibrations } from '@/database/calibrations';
+import { deleteCalibrations, listCalibrations, upsertCalibrations } from '@/database/calibrations';
 import { insertJobs } from '@/database/jobs';
 import { findUnreferencedPaths, insertMeasurements } from '@/database/measurements';
 import { insertPoints } from '@/database/points';
@@ -114,7 +114,7 @@ export const restoreBackup = async (
 ): Promise<void> => {
   const { files } = services;
   try {
-    await runJobTransaction(services, (executor) =>
+    const calibrations = await runJobTransaction(services, (executor) =>
       withFileReader(files.cache, INSPECTED_BACKUP_PATH, async (reader) => {
         const archive = await openBackup(reader, taskOptions);
         await restoreBaselines(executor, archive);
@@ -124,9 +124,10 @@ export const restoreBackup = async (
         if (appliesCalibration && canApplyCalibration(services, archive.manifest)) {
           await restoreCalibrations(executor, archive.manifest.calibrations);
         }
+        return listCalibrations(executor);
       }),
     );
-    if (appliesCalibration) await loadCalibrations(services);
+    cacheCalibrations(calibrations);
   } catch (error) {
     await sweepPhotos(services);
     throw error;

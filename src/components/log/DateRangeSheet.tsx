@@ -1,9 +1,8 @@
 import { format, parseISO } from 'date-fns';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { Chip } from '@/components/controls/Chip';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { Sheet } from '@/components/layout/Sheet';
@@ -39,6 +38,7 @@ export const DateRangeSheet = ({ range, onSelect, onClose }: DateRangeSheetProps
   const [now] = useState(() => new Date());
   const [draft, setDraft] = useState(range);
   const [picker, setPicker] = useState<Picker | null>(null);
+  const presets = listDatePresets(now);
 
   const applyRange = ({ fromDate, toDate }: DateRange): void => {
     onClose();
@@ -69,16 +69,12 @@ export const DateRangeSheet = ({ range, onSelect, onClose }: DateRangeSheetProps
         picker && <Button label="Apply" variant="primary" onPress={() => applyRange(draft)} />
       }
     >
-      <View role="radiogroup" aria-label="Date presets" className="flex-row flex-wrap gap-2">
-        {listDatePresets(now).map(({ label, range: presetRange }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={label === findDatePreset(draft, now)?.label}
-            onPress={() => applyRange(presetRange)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label="Period"
+        options={presets.map((preset) => ({ value: preset.range, label: preset.shortLabel }))}
+        value={findDatePreset(presets, draft)?.range ?? draft}
+        onChange={applyRange}
+      />
       <Section>
         {renderEndRow('From', 'fromDate')}
         {renderEndRow('To', 'toDate')}

@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 
 import { AppText } from '@/components/display/AppText';
+import { getChangeColor } from '@/components/display/changeColor';
 import { PrimaryReading } from '@/components/display/PrimaryReading';
 import { Section } from '@/components/display/Section';
 import { Banner } from '@/components/feedback/Banner';
@@ -40,7 +41,7 @@ export const EntryHeadline = ({ measurement }: EntryProps) => {
           secondaryValue={
             change === null
               ? undefined
-              : { label: 'Against baseline', text: change, color: 'warning' }
+              : { label: 'Against baseline', text: change, color: getChangeColor(change) }
           }
         />
       )}

@@ -5,6 +5,7 @@ const NOW = new Date(2027, 1, 3, 9, 5);
 it('counts today as one of the last 7 days', () => {
   expect(listDatePresets(NOW)).toContainEqual({
     label: 'Last 7 days',
+    shortLabel: '7 days',
     range: { fromDate: '2027-01-28', toDate: '2027-02-03' },
   });
 });

@@ -6,6 +6,7 @@ export type DateRange = Pick<LogFilter, 'fromDate' | 'toDate'>;
 
 interface DatePreset {
   label: string;
+  shortLabel: string;
   range: DateRange;
 }
 
@@ -18,15 +19,15 @@ export const listDatePresets = (now: Date): DatePreset[] => {
     toDate: toLocalDay(now),
   });
   return [
-    { label: 'Any date', range: { fromDate: undefined, toDate: undefined } },
-    { label: 'Today', range: getLastDays(1) },
-    { label: 'Last 7 days', range: getLastDays(7) },
-    { label: 'Last 30 days', range: getLastDays(30) },
+    { label: 'Any date', shortLabel: 'Any', range: { fromDate: undefined, toDate: undefined } },
+    { label: 'Today', shortLabel: 'Today', range: getLastDays(1) },
+    { label: 'Last 7 days', shortLabel: '7 days', range: getLastDays(7) },
+    { label: 'Last 30 days', shortLabel: '30 days', range: getLastDays(30) },
   ];
 };
 
-export const findDatePreset = (range: DateRange, now: Date): DatePreset | undefined =>
-  listDatePresets(now).find(
+export const findDatePreset = (presets: DatePreset[], range: DateRange): DatePreset | undefined =>
+  presets.find(
     (preset) => preset.range.fromDate === range.fromDate && preset.range.toDate === range.toDate,
   );
 
@@ -41,7 +42,7 @@ export const setRangeEnd = (range: DateRange, end: keyof DateRange, day: string)
 
 /** "Last 7 days", "3 Feb – 5 Feb" or "From 28 Dec 2026" */
 export const describeDateRange = (range: DateRange, now: Date): string => {
-  const preset = findDatePreset(range, now);
+  const preset = findDatePreset(listDatePresets(now), range);
   if (preset) return preset.label;
   const [fromText, toText] = [range.fromDate, range.toDate].map((day) => {
     if (day === undefined) return null;
