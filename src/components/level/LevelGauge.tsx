@@ -14,11 +14,17 @@ import { LEVEL_TOLERANCE_DEG } from './motion';
 import { TubeVial } from './TubeVial';
 
 /** Room for the dial's pointer. */
-const DIAL_MARGIN_DP = 22;
+const DIAL_MARGIN_DP = 19;
+/** Room for the dial's ticks and letters. */
+const MIN_DIAL_BAND_DP = 27;
+const COMPACT_MAX_WIDTH_DP = 240;
 const MAX_TUBE_LENGTH_DP = 560;
 
 const formatDisplayValue = ({ text, unit = '' }: DisplayValue): string =>
   text === null ? MISSING_VALUE : joinUnit(text, unit);
+
+const describeDisplayValue = (value: DisplayValue): string =>
+  `${value.label} ${formatDisplayValue(value)}`;
 
 const describeHighSide = ({ up, values }: LevelReading): string => {
   const { edgeAngle, totalTilt = 0 } = values;
@@ -36,8 +42,8 @@ interface LevelGaugeProps {
 const FlatGauge = ({ reading, values, size }: LevelGaugeProps & { size: Size }) => {
   const radius = Math.min(size.width, size.height) / 2 - DIAL_MARGIN_DP;
   const headingDeg = reading && getHeadingDeg(reading.values);
-  // The numbers around the vial need about 50 dp, and the letters alone about 30.
-  const vialRadius = headingDeg === null ? radius * 0.9 : Math.min(radius * 0.63, radius - 28);
+  const vialRadius =
+    headingDeg === null ? radius * 0.9 : Math.min(radius * 0.63, radius - MIN_DIAL_BAND_DP);
 
   return (
     <>
@@ -85,25 +91,25 @@ const EdgeGauge = ({ reading, pose, values, size }: EdgeGaugeProps) => {
         className="absolute items-center justify-evenly"
         style={{ width, height, transform: [{ rotate: `${90 * quarterTurns}deg` }] }}
       >
-        <View className="items-center">
+        <View className="items-center gap-1">
+          {/* The screen's own reading is sideways or upside down. */}
+          {quarterTurns !== 0 && (
+            <AppText
+              variant="value"
+              allowFontScaling={false}
+              style={{ fontSize, lineHeight: Math.round(1.25 * fontSize) }}
+            >
+              {formatDisplayValue(values.angle)}
+            </AppText>
+          )}
           <AppText
-            variant="value"
+            variant={width < COMPACT_MAX_WIDTH_DP ? 'strong' : 'heading'}
             allowFontScaling={false}
-            style={{ fontSize, lineHeight: Math.round(1.15 * fontSize) }}
           >
-            {formatDisplayValue(values.angle)}
+            {describeHighSide(reading)}
           </AppText>
-          <AppText
-            variant="label"
-            color="secondary"
-            isNumeric
-            allowFontScaling={false}
-            className="px-2 text-center"
-          >
-            {[
-              describeHighSide(reading),
-              ...values.details.filter(({ text }) => text !== null).map(formatDisplayValue),
-            ].join(' · ')}
+          <AppText color="secondary" isNumeric allowFontScaling={false}>
+            {values.details.map(describeDisplayValue).join(' · ')}
           </AppText>
         </View>
         <TubeVial
@@ -117,9 +123,8 @@ const EdgeGauge = ({ reading, pose, values, size }: EdgeGaugeProps) => {
 
 const describeGauge = (reading: LevelReading | null, details: DisplayValue[]): string => {
   if (reading === null) return 'Bubble level, no reading';
-  const detailTexts = details.map((value) => `${value.label} ${formatDisplayValue(value)}`);
   const title = isEdgePose(reading.pose) ? 'Tube level' : 'Bubble level';
-  return [title, describeHighSide(reading), ...detailTexts].join(', ');
+  return [title, describeHighSide(reading), ...details.map(describeDisplayValue)].join(', ');
 };
 
 export const LevelGauge = ({ reading, values }: LevelGaugeProps) => (

@@ -49,15 +49,18 @@ export const createDisplayValues = (
   };
   const fallRatio: DisplayValue = {
     ...createValue('fallOneIn'),
-    label: 'Fall',
     placeholder: 'fall' in values ? 'level' : undefined,
   };
-  const fall = { ...createValue('fall'), label: 'Gradient' };
+  const fall = createValue('fall');
 
   return {
     angle: createValue(isOnEdge ? 'edgeAngle' : 'pitch'),
     slope: createValue('fromPlumb' in values ? 'fromPlumb' : 'slope'),
-    row: [createValue(isOnEdge ? 'screenLean' : 'roll'), heading, fallRatio],
+    row: [
+      isOnEdge ? { ...createValue('screenLean'), label: 'Lean' } : createValue('roll'),
+      heading,
+      fallRatio,
+    ],
     details: isOnEdge ? [fall] : [createValue('totalTilt'), fall],
   };
 };

@@ -14,7 +14,6 @@ const LINE_WIDTH_DP = 1.5;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface MarkerHandleProps {
-  letter: string;
   marker: RulerMarker;
   /** The side of the line that the handle is on: outside the measured span. */
   side: 'above' | 'below';
@@ -25,8 +24,8 @@ interface MarkerHandleProps {
 }
 
 /** A marker's line, with its handle at the far end so that the finger covers no tick. */
-export const MarkerHandle = ({ letter, marker, side, valueText, onAdjust }: MarkerHandleProps) => {
-  const { livePositionDp, positionDp, minDp, maxDp, startDrag, endDrag } = marker;
+export const MarkerHandle = ({ marker, side, valueText, onAdjust }: MarkerHandleProps) => {
+  const { letter, livePositionDp, positionDp, minDp, maxDp, startDrag, endDrag } = marker;
   const dragOriginDp = useSharedValue(0);
 
   const gesture = useMemo(

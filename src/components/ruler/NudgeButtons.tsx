@@ -5,15 +5,21 @@ import { AppText } from '@/components/display/AppText';
 
 interface NudgeButtonsProps {
   letter: string;
+  positionText: string;
   onNudge: (direction: 1 | -1) => void;
 }
 
-export const NudgeButtons = ({ letter, onNudge }: NudgeButtonsProps) => (
-  <View className="flex-row items-center justify-between rounded-xl bg-surface">
+export const NudgeButtons = ({ letter, positionText, onNudge }: NudgeButtonsProps) => (
+  <View className="max-h-16 grow flex-row items-center justify-between rounded-xl bg-surface">
     <IconButton icon="chevron-up" label={`Nudge ${letter} up`} onPress={() => onNudge(-1)} />
-    <AppText variant="strong" color="accent" maxFontSizeMultiplier={1.4}>
-      {letter}
-    </AppText>
+    <View className="items-center">
+      <AppText variant="label" weight="semibold" color="accent" maxFontSizeMultiplier={1.2}>
+        {letter}
+      </AppText>
+      <AppText variant="caption" color="secondary" isNumeric maxFontSizeMultiplier={1.2}>
+        {positionText}
+      </AppText>
+    </View>
     <IconButton icon="chevron-down" label={`Nudge ${letter} down`} onPress={() => onNudge(1)} />
   </View>
 );

@@ -7,6 +7,7 @@ import { RingButton } from '@/components/controls/RingButton';
 import { AppText } from '@/components/display/AppText';
 import { createSaveControl } from '@/components/tools/liveControls';
 import { StatusIndicators } from '@/components/tools/StatusIndicators';
+import type { FormattedValue } from '@/domain/measurements/toolDescription';
 import { joinUnit } from '@/domain/numbers/format';
 import { rulerDescription } from '@/domain/ruler/description';
 import { nudgePosition, type StepSize } from '@/domain/ruler/graduation';
@@ -17,6 +18,7 @@ import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 import { useSaveMeasurement } from '@/hooks/useSaveMeasurement';
 
 import { CardCalibrationSheet } from './CardCalibrationSheet';
+import { CardInstructions } from './CardInstructions';
 import { NudgeButtons } from './NudgeButtons';
 import { RulerCanvas } from './RulerCanvas';
 import { RulerReadout } from './RulerReadout';
@@ -40,7 +42,8 @@ export const Ruler = ({ scale, isCalibrating, onChangeCalibrating }: RulerProps)
   const { start, end } = useRulerMarkers(rulerLengthDp, INITIAL_LENGTH_MM[unitSystem] * dpPerMm);
 
   const preferences = { ...appPreferences, unitSystem };
-  const lengthMm = (end.positionDp - start.positionDp) / dpPerMm;
+  const lengthDp = end.positionDp - start.positionDp;
+  const lengthMm = lengthDp / dpPerMm;
   const cardSide = selectCardSide(rulerLengthDp / dpPerMm);
   const stopCalibrating = (): void => onChangeCalibrating(false);
   useBackHandler(isCalibrating ? stopCalibrating : null);
@@ -57,13 +60,11 @@ export const Ruler = ({ scale, isCalibrating, onChangeCalibrating }: RulerProps)
       nudgePosition(marker.positionDp / dpPerMm, direction, unitSystem, stepSize) * dpPerMm,
     );
 
+  const formatLength = (distanceDp: number): FormattedValue =>
+    rulerDescription.formatValue('length', distanceDp / dpPerMm, 'mm', preferences);
+
   const formatPosition = (positionDp: number): string => {
-    const { text, unit } = rulerDescription.formatValue(
-      'length',
-      positionDp / dpPerMm,
-      'mm',
-      preferences,
-    );
+    const { text, unit } = formatLength(positionDp);
     return joinUnit(text, unit);
   };
 
@@ -82,37 +83,38 @@ export const Ruler = ({ scale, isCalibrating, onChangeCalibrating }: RulerProps)
         <View className="w-full max-w-80 flex-1">
           <ScrollView tabIndex={0} contentContainerClassName="grow pt-1">
             {!isCalibrating && <StatusIndicators statuses={[calibrationStatus]} />}
-            <View className="grow gap-2 px-4 pb-3">
-              {isCalibrating ? (
-                <>
-                  <AppText variant="strong" role="heading" className="pt-3">
-                    Bank card check
-                  </AppText>
-                  <AppText variant="label" weight="regular" color="secondary">
-                    {`Lay the ${cardSide.name} side of a bank card along the ticks. Move A and B to its ends.`}
-                  </AppText>
-                  <AppText variant="value">{formatPosition(lengthMm * dpPerMm)}</AppText>
-                </>
-              ) : (
-                <RulerReadout
-                  lengthMm={lengthMm}
-                  preferences={preferences}
-                  onChangeUnitSystem={setUnitSystem}
+            <View className="grow gap-2 px-4 pb-2">
+              <View className="grow justify-center gap-2">
+                {isCalibrating ? (
+                  <CardInstructions cardSide={cardSide} lengthText={formatPosition(lengthDp)} />
+                ) : (
+                  <RulerReadout
+                    lengthMm={lengthMm}
+                    preferences={preferences}
+                    onChangeUnitSystem={setUnitSystem}
+                  />
+                )}
+              </View>
+              {[start, end].map((marker) => (
+                <NudgeButtons
+                  key={marker.letter}
+                  letter={marker.letter}
+                  positionText={formatLength(marker.positionDp).text}
+                  onNudge={(direction) => stepMarker(marker, direction)}
                 />
-              )}
-              <View className="grow" />
-              <NudgeButtons letter="A" onNudge={(direction) => stepMarker(start, direction)} />
-              <NudgeButtons letter="B" onNudge={(direction) => stepMarker(end, direction)} />
+              ))}
             </View>
           </ScrollView>
-          <RingButton
-            {...(isCalibrating
-              ? { icon: 'check', label: 'Set scale', onPress: () => setIsSheetOpen(true) }
-              : createSaveControl(
-                  () => saveDraft(createRulerDraft(lengthMm, scale)),
-                  lengthMm === 0,
-                ))}
-          />
+          <View className="pt-1">
+            <RingButton
+              {...(isCalibrating
+                ? { icon: 'check', label: 'Set scale', onPress: () => setIsSheetOpen(true) }
+                : createSaveControl(
+                    () => saveDraft(createRulerDraft(lengthMm, scale)),
+                    lengthMm === 0,
+                  ))}
+            />
+          </View>
           {/* A toast covers this strip, and so leaves the button above it free. */}
           <View className="min-h-[76px] justify-center px-4">
             {isCalibrating ? (

@@ -30,7 +30,7 @@ export const RulerCanvas = ({
   onAdjust,
   onChangeLength,
 }: RulerCanvasProps) => (
-  <View className="w-[44%] max-w-80 overflow-hidden border-r border-border bg-panel">
+  <View className="w-[44%] max-w-80 overflow-hidden border-x border-border bg-panel">
     <GestureHandlerRootView
       testID="ruler"
       style={{ position: 'absolute', top: PADDING_DP, bottom: PADDING_DP, left: 0, right: 0 }}
@@ -46,10 +46,9 @@ export const RulerCanvas = ({
         dpPerMm={dpPerMm}
         unitSystem={unitSystem}
       />
-      {[start, end].map((marker, index) => (
+      {[start, end].map((marker) => (
         <MarkerHandle
-          key={index}
-          letter={marker === start ? 'A' : 'B'}
+          key={marker.letter}
           side={marker === start ? 'above' : 'below'}
           marker={marker}
           valueText={formatPosition(marker.positionDp)}

@@ -11,6 +11,9 @@ const UNIT_OPTIONS = [
   { value: 'imperial', label: 'inch' },
 ] as const;
 
+/** Wide enough that "1 1/16" is not read as "11/16". */
+const EN_SPACE = '\u2002';
+
 interface RulerReadoutProps {
   lengthMm: number;
   preferences: DisplayPreferences;
@@ -28,8 +31,12 @@ export const RulerReadout = ({ lengthMm, preferences, onChangeUnitSystem }: Rule
       />
       {preferences.unitSystem === 'imperial' && (
         <Quantity
-          value={{ label: 'Nearest 1/16', text: formatInchFraction(lengthMm), unit: 'in' }}
-          fontSize={24}
+          value={{
+            label: 'Nearest 1/16',
+            text: formatInchFraction(lengthMm).replace(' ', EN_SPACE),
+            unit: 'in',
+          }}
+          fontSize={Math.round(fontSize * 0.55)}
         />
       )}
       <SegmentedControl

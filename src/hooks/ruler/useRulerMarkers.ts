@@ -5,6 +5,7 @@ import { subscribeToDisplayTicks } from '@/hooks/displayTicker';
 
 /** Positions are in dp from the ruler's zero, so a marker stays put when the scale changes. */
 export interface RulerMarker {
+  letter: string;
   /** Written by the drag gesture on the UI thread. */
   livePositionDp: SharedValue<number>;
   positionDp: number;
@@ -21,7 +22,7 @@ interface RulerMarkers {
   end: RulerMarker;
 }
 
-const useMarkerPosition = (initialDp: number) => {
+const useMarkerPosition = (letter: string, initialDp: number) => {
   const livePositionDp = useSharedValue(initialDp);
   const [positionDp, setPositionDp] = useState(initialDp);
   const [isDragging, setIsDragging] = useState(false);
@@ -33,6 +34,7 @@ const useMarkerPosition = (initialDp: number) => {
   }, [isDragging, livePositionDp]);
 
   return {
+    letter,
     livePositionDp,
     positionDp,
     setPosition: (newPositionDp: number): void => {
@@ -64,8 +66,8 @@ const createMarker = (
 
 /** Two markers on a ruler of `rulerLengthDp`. The start marker cannot pass the end marker. */
 export const useRulerMarkers = (rulerLengthDp: number, initialLengthDp: number): RulerMarkers => {
-  const startPosition = useMarkerPosition(0);
-  const endPosition = useMarkerPosition(initialLengthDp);
+  const startPosition = useMarkerPosition('A', 0);
+  const endPosition = useMarkerPosition('B', initialLengthDp);
   const start = createMarker(startPosition, 0, Math.min(endPosition.positionDp, rulerLengthDp));
 
   return {
