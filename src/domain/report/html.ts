@@ -5,8 +5,11 @@ export interface Html {
 
 type HtmlContent = Html | string | number | false | null | undefined | HtmlContent[];
 
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+/** For element content and double-quoted attributes. */
 const escapeText = (text: string): string =>
-  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  text.replace(/[&<>"]/g, (character) => ENTITIES[character]);
 
 const serializeContent = (content: HtmlContent): string => {
   if (content === false || content === null || content === undefined) return '';

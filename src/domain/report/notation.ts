@@ -3,7 +3,6 @@ import { format, isSameDay } from 'date-fns';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { FormattedValue } from '@/domain/measurements/toolDescription';
-import { formatFixed } from '@/domain/numbers/format';
 import type { DisplayPreferences } from '@/domain/preferences';
 
 /** "3 Feb 2027", in local time. */
@@ -13,10 +12,6 @@ export const formatDateTime = (date: Date | string): string => format(date, 'd M
 
 export const formatPeriod = (start: Date | string, end: Date | string): string =>
   isSameDay(start, end) ? formatDate(start) : `${formatDate(start)} to ${formatDate(end)}`;
-
-/** "1 reading" or "1 200 readings" */
-export const formatCount = (count: number, noun: string): string =>
-  `${formatFixed(count, 0, '.')} ${noun}${count === 1 ? '' : 's'}`;
 
 export const formatStoredValue = (
   { tool, values, units }: Measurement,

@@ -56,9 +56,9 @@ const render = (measurements, points = [], options = {}) =>
 /** The text that a reader sees, with one space between elements. */
 const extractText = (html) =>
   html
-    .slice(html.indexOf('<body>') + 1)
+    .slice(html.indexOf('<body>'))
     .replace(/<[^>]*>/g, ' ')
-    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/&(\w+);/g, (_, name) => ({ amp: '&', lt: '<', gt: '>', quot: '"' })[name])
     .replace(/\s+/g, ' ');
 
 const renderText = (...renderArguments) => extractText(render(...renderArguments));

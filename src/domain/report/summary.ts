@@ -2,9 +2,10 @@ import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { MISSING_VALUE } from '@/domain/numbers/format';
 import type { DisplayPreferences } from '@/domain/preferences';
+import { formatNounCount } from '@/domain/text/count';
 
 import { type Html, markup } from './html';
-import { formatCount, formatDate, formatPeriod, getFlagLabel } from './notation';
+import { formatDate, formatPeriod, getFlagLabel } from './notation';
 import type { Outline, PointGroup, ReadingGroup } from './outline';
 import { formatLimit, type PointStatus } from './pointStatus';
 
@@ -61,7 +62,7 @@ const renderPointRow = (
     <td class="nowrap">${latest ? formatDate(latest.takenAt) : MISSING_VALUE}</td>
     <td class="nowrap">${formatLimit(point, preferences) ?? MISSING_VALUE}</td>
     <td>${renderStatus(status)}
-      ${earlierOverLimitCount > 0 && markup`<small class="line">${formatCount(earlierOverLimitCount, 'earlier reading')} outside</small>`}
+      ${earlierOverLimitCount > 0 && markup`<small class="line">${formatNounCount(earlierOverLimitCount, 'earlier reading')} outside</small>`}
       ${skippedAt !== null && markup`<small class="line">Not running on the route of ${formatDate(skippedAt)}</small>`}</td>
   </tr></tbody>`;
 };
