@@ -1,4 +1,4 @@
-import { getButton, tap } from '../support/app';
+import { getButton, runSimulatorCommand, tap } from '../support/app';
 import { defineScene } from '../support/scenes';
 
 const route = '/reader';
@@ -39,6 +39,24 @@ defineScene(
     await tap(page, 'Close');
     await tap(page, /^Serial number/);
     await capture('reader-nameplate-text');
+  },
+);
+
+defineScene(
+  'reader: meter point',
+  { route: '/', controls: { displayReading: '451.2' } },
+  async (page, capture) => {
+    await runSimulatorCommand(page, 'Load sample data');
+    await tap(page, /^Open Plant 2/);
+    await tap(page, /^Main meter/);
+    await tap(page, 'Measure now');
+    await tap(page, 'Capture');
+    await tap(page, 'Check reading');
+    await capture('reader-point-sheet');
+    await tap(page, 'Confirm');
+    await capture('reader-point');
+    await tap(page, 'Save');
+    await capture('reader-point-lower');
   },
 );
 

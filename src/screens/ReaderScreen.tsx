@@ -27,6 +27,7 @@ export const ReaderScreen = () => {
   const captureState = useCapture();
   const previousReadings = usePreviousReadings();
   const [subject, setSubject] = useState<ReaderSubject>('display');
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const [confirmedFields, setConfirmedFields] = useState<ConfirmedFields>(new Map());
   const [editedItem, setEditedItem] = useState<EditedItem | null>(null);
 
@@ -71,7 +72,7 @@ export const ReaderScreen = () => {
           onFinish={returnToCamera}
         />
       ) : (
-        <CameraStep {...stepProps} />
+        <CameraStep {...stepProps} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
       )}
       {editedItem && (
         <FieldSheet

@@ -64,6 +64,14 @@ describe('camera', () => {
     expect(screen.getByTestId('torch-light', HIDDEN)).toBeOnTheScreen();
   });
 
+  it('keeps the torch on for a retake', async () => {
+    await openReader({ scene: 'blank' });
+    await press('Torch off');
+    await press('Capture');
+    await press('Retake');
+    expect(screen.getByRole('button', { name: 'Torch on' })).toBeVisible();
+  });
+
   it('releases the camera in the background', async () => {
     await openReader();
     expect(queryPreview()).not.toBeNull();

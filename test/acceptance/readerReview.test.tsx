@@ -12,6 +12,7 @@ import {
   confirmTypedReading,
   openReader,
 } from '../support/reader';
+import { layOutText } from '../support/recognizedText';
 import {
   advanceTime,
   changeControls,
@@ -128,11 +129,18 @@ describe('nameplate', () => {
     expect(screen.getByText(/“145O” held a letter/)).toBeVisible();
   });
 
+  it('marks a number whose unit is in doubt', async () => {
+    const services = await createTestServices();
+    services.textRecognizer = { recognizeText: async () => layOutText('V 400 Hz') };
+    await captureScene({ scene: 'nameplate' }, services);
+    expect(screen.getByText('check this reading')).toBeVisible();
+  });
+
   it('saves the reading that the user chooses from two', async () => {
     const app = await captureNameplate();
     await press(/^Altitude .* choose one$/);
     expect(getButton('Confirm')).toBeDisabled();
-    await press('1000 m', 'radio');
+    await press('1000 m');
     await press('Confirm');
     await press('Save');
     expect(await app.listMeasurements()).toMatchObject([{ values: { Altitude: 1000 } }]);

@@ -15,16 +15,23 @@ import { Viewfinder, type ViewfinderHandle } from './Viewfinder';
 
 interface CameraStepProps extends SubjectProps {
   captureState: CaptureState;
+  isTorchOn: boolean;
+  onTorchChange: (isTorchOn: boolean) => void;
   onEnterManually: () => void;
 }
 
-export const CameraStep = ({ captureState, onEnterManually, ...subjectProps }: CameraStepProps) => {
+export const CameraStep = ({
+  captureState,
+  isTorchOn,
+  onTorchChange,
+  onEnterManually,
+  ...subjectProps
+}: CameraStepProps) => {
   const { isBusy, takePhoto, pickPhoto } = captureState;
   const permission = usePermission(useServices().camera.permission);
   const isScreenActive = useIsScreenActive();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const [isTorchOn, setIsTorchOn] = useState(false);
 
   // The preview is unmounted while the screen is inactive, and has to start again afterwards.
   if (!isScreenActive && cameraStatus !== 'starting') setCameraStatus('starting');
@@ -86,7 +93,7 @@ export const CameraStep = ({ captureState, onEnterManually, ...subjectProps }: C
           icon: isTorchOn ? 'flashlight' : 'flashlight-off',
           label: isTorchOn ? 'Torch on' : 'Torch off',
           isActive: isTorchOn,
-          onPress: () => setIsTorchOn(!isTorchOn),
+          onPress: () => onTorchChange(!isTorchOn),
         },
       }}
     >

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { NumberField } from '@/components/controls/NumberField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/controls/TextField';
@@ -106,11 +107,12 @@ export const FieldSheet = ({
       ) : (
         <>
           {choices.length > 1 && (
-            <SegmentedControl
-              label="Possible values"
-              options={choices.map((choice) => ({ value: choice, label: joinUnit(choice, unit) }))}
-              value={numberProps.value}
-              onChange={numberProps.onChangeText}
+            <ButtonRow
+              buttons={choices.map((choice) => ({
+                label: joinUnit(choice, unit),
+                icon: choice === numberProps.value ? 'radiobox-marked' : 'radiobox-blank',
+                onPress: () => numberProps.onChangeText(choice),
+              }))}
             />
           )}
           <NumberField label="Value" isLarge allowsNegative autoFocus={isTyped} {...numberProps} />
