@@ -8,6 +8,7 @@ const EXPECTED_SAMPLES = [
 describe('parseReplayCsv', () => {
   it.each([
     ['a header', 'time_s,x,y,z\n0,0.5,-1,9.8\n0.005,0.25,0,9.7\n'],
+    ['a title and a comment', '# Pixel 8\nWasher,,,\nt,x,y,z\n0,0.5,-1,9.8\n0.005,0.25,0,9.7'],
     ['no header', '0,0.5,-1,9.8\n0.005,0.25,0,9.7'],
     ['a byte order mark and CRLF', '\ufefft,x,y,z\r\n0,0.5,-1,9.8\r\n0.005,0.25,0,9.7\r\n'],
     ['semicolons and decimal commas', 't;x;y;z\n0;0,5;-1;9,8\n0,005;0,25;0;9,7'],
@@ -18,6 +19,10 @@ describe('parseReplayCsv', () => {
 
   it('names the row that is not numeric', () => {
     expect(() => parseReplayCsv('t,x,y,z\n0,1,2,3\n0.005,1,,3')).toThrow('Row 3 must hold four');
+  });
+
+  it('rejects a time column that is not the first', () => {
+    expect(() => parseReplayCsv('x,y,z,time\n1,2,3,0\n1,2,3,0.005')).toThrow('in column 4');
   });
 
   it('rejects an empty file', () => {

@@ -7,13 +7,19 @@ const COLUMN_COUNT = 4;
 const parseCell = (cell: string): number =>
   cell.trim() === '' ? NaN : Number(cell.replace(',', '.'));
 
-/** Parses rows of time in s and x, y, z in m/s², after an optional header. Later columns are ignored. */
+const isDataRow = (row: string[]): boolean => row.map(parseCell).filter(Number.isFinite).length > 1;
+
+/** Parses rows of time in s and x, y, z in m/s², after any header rows. Later columns are ignored. */
 export const parseReplayCsv = (csvText: string): VectorSample[] => {
   const rows = Papa.parse<string[]>(csvText.trim().replace(/\r\n?/g, '\n'), {
+    comments: '#',
     skipEmptyLines: 'greedy',
   }).data;
-  const hasHeader = rows.length > 0 && rows[0].every((cell) => Number.isNaN(parseCell(cell)));
-  const headerRowCount = hasHeader ? 1 : 0;
+  const headerRowCount = Math.max(0, rows.findIndex(isDataRow));
+  const timeIndex = rows[headerRowCount - 1]?.findIndex((cell) => /time/i.test(cell)) ?? 0;
+  if (timeIndex > 0) {
+    throw new SyntaxError(`The time must be column 1, received it in column ${timeIndex + 1}`);
+  }
 
   const samples = rows.slice(headerRowCount).map((row, index) => {
     const values = row.slice(0, COLUMN_COUNT).map(parseCell);

@@ -17,15 +17,14 @@ export const BaselineLine = ({ baseline, frequencyShiftHz = null }: BaselineLine
   return (
     <View className="-mt-1 flex-row items-center gap-2">
       <Icon name="compare-horizontal" size={18} color="secondary" />
-      <AppText
-        variant="label"
-        weight="regular"
-        color="secondary"
-        numberOfLines={2}
-        className="flex-1"
-      >
-        {baseline.name} · {summarizeBaseline(baseline, preferences)}
-      </AppText>
+      <View className="flex-1">
+        <AppText variant="label" numberOfLines={1}>
+          {baseline.name}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {summarizeBaseline(baseline, preferences)}
+        </AppText>
+      </View>
       {frequencyShiftHz !== null && (
         <AppText variant="label" weight="semibold" isNumeric>
           Shift {formatVibrationText('frequencyShift', frequencyShiftHz, preferences)}

@@ -55,7 +55,7 @@ export const BaselineRow = ({ baseline, onPress }: BaselineRowProps) => {
           {summarizeBaseline(baseline, preferences)}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {format(baseline.createdAt, 'd MMM yyyy')} · sampled at {sampleRate}
+          {format(baseline.createdAt, 'd MMM yyyy')} · {sampleRate} rate
         </AppText>
       </View>
       <Icon name="dots-vertical" color="secondary" size={22} />

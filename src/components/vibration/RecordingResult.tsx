@@ -7,7 +7,7 @@ import { ValueRow } from '@/components/display/ValueRow';
 import { Banner } from '@/components/feedback/Banner';
 import { VELOCITY_MIN_HZ, type VibrationAnalysis } from '@/domain/vibration/analysis';
 import type { Baseline } from '@/domain/vibration/baseline';
-import { formatVibrationText, VIBRATION_FLAGS } from '@/domain/vibration/description';
+import { formatVibrationText } from '@/domain/vibration/description';
 import { getVibrationValues } from '@/domain/vibration/draft';
 import type { VibrationValueName } from '@/domain/vibration/values';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
@@ -49,7 +49,10 @@ export const RecordingResult = ({ analysis, baseline }: RecordingResultProps) =>
   return (
     <>
       {analysis.warnings.includes('interrupted') && (
-        <Banner tone="warning" message={VIBRATION_FLAGS.interrupted.explanation} />
+        <Banner
+          tone="warning"
+          message="The recording stopped early, so it cannot become a baseline."
+        />
       )}
       <PrimaryReading value={getValue('rms')} secondaryValue={baseline ? change : undefined} />
       {baseline && <BaselineLine baseline={baseline} frequencyShiftHz={values.frequencyShift} />}

@@ -53,6 +53,7 @@ export const SpectrumChart = ({ analysis, baseline }: SpectrumChartProps) => {
         peaks.length > 0 ? `Spectrum with peaks at ${peakList}` : 'Spectrum with no clear peak'
       }
       legend={legends.filter(Boolean).join(' · ') || (peaks.length > 0 ? '' : 'no clear peak')}
+      minHeight={150}
       xAxis={{ domain: [0, maxHz], unit: 'Hz' }}
       yAxis={{
         domain: [0, Math.max(MIN_SCALE_MPS2, HEADROOM_FACTOR * maxMps2)],

@@ -82,6 +82,14 @@ describe('frequency', () => {
     expect(frequenciesHz).toEqual(new Array(10).fill(null));
   });
 
+  it('is not claimed when the largest peak is above half the achieved rate', () => {
+    const getX = addSignals(createSine(48), createSine(12, 0.3));
+    expect(analyze({ getX, rateHz: 100, dropFraction: 0.1 })).toMatchObject({
+      dominantHz: null,
+      warnings: ['gaps', 'peakNearNyquist'],
+    });
+  });
+
   it('is not claimed for a constant signal', () => {
     expect(analyze({ getX: () => 0.1 })).toMatchObject({ dominantHz: null, crestFactor: null });
   });

@@ -75,19 +75,19 @@ export const computeVibrationSpectrum = (signal: UniformSignal): PowerSpectrum =
   };
 };
 
-/** The three largest peaks up to `maxHz` that stand clear of the noise, largest first. */
-export const findVibrationPeaks = (spectrum: PowerSpectrum, maxHz: number): VibrationPeak[] => {
+/** The three largest peaks that stand clear of the noise, largest first. */
+export const findVibrationPeaks = (spectrum: PowerSpectrum): VibrationPeak[] => {
   const { power, binWidthHz, resolutionHz, toneScale, gapLeakage } = spectrum;
   const peaks = findSpectralPeaks(power, {
     binWidthHz,
     minHz: Math.max(MIN_FREQUENCY_HZ, 2 * resolutionHz),
-    maxHz,
+    maxHz: Infinity,
     maxCount: MAX_PEAK_COUNT,
     minSeparationHz: Math.max(MIN_PEAK_SEPARATION_HZ, 2 * resolutionHz),
     noiseSpanHz: NOISE_SPAN_HZ,
     minPowerToNoiseRatio: MIN_POWER_TO_NOISE_RATIO,
   }).map((peak) => ({
-    frequencyHz: Math.min(peak.frequencyHz, maxHz),
+    frequencyHz: peak.frequencyHz,
     rmsMps2: Math.sqrt(peak.power * toneScale),
   }));
   const minRelativeAmplitude = Math.min(1, Math.max(MIN_RELATIVE_PEAK_AMPLITUDE, gapLeakage));
