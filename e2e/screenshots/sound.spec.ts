@@ -40,8 +40,10 @@ defineScene('sound timed', { route: '/sound' }, async (page, capture) => {
   await tap(page, 'Sound options');
   await choose(page, '10 s');
   await tap(page, 'Close');
+  await waitForReading(page);
+  await capture('sound-timed-ready');
   await tap(page, 'Start 10 s');
-  await page.getByLabel('Elapsed: 0:03').waitFor();
+  await page.getByLabel(/^Elapsed: 0:0[2-9]/).waitFor();
   await capture('sound-timed-running');
   await getButton(page, 'Save').waitFor();
   await capture('sound-timed-complete');

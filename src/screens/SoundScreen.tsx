@@ -90,6 +90,7 @@ export const SoundScreen = () => {
             result={view?.result ?? null}
             scale={scale}
             isSilent={isSilent}
+            isHeld={holdAndSave.isHeld}
             isClipping={snapshot?.reading.isClipping ?? false}
           />
           <SoundNotice isSilent={isSilent} flags={view?.result.flags ?? []} />

@@ -202,7 +202,7 @@ describe('a timed measurement', () => {
     const app = await startTimer();
     await advanceTime(10_000 + WARM_UP_MS);
 
-    expect(screen.getByLabelText('LZeq · relative: −23.0 dBFS')).toBeVisible();
+    expect(screen.getByLabelText('Average over 0:10 · relative: −23.0 dBFS')).toBeVisible();
     expect(app.getStreamCount()).toBe(0);
     expect((await saveEntry(app)).values).toMatchObject({
       relativeLZeq: expect.closeTo(-23.01),

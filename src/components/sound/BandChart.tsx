@@ -6,7 +6,7 @@ import { formatLevel, type LevelScale } from '@/domain/sound/notation';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-import { createFrequencyAxis } from './axes';
+import { createFrequencyAxis, createLevelAxis, MIN_CHART_HEIGHT_DP } from './axes';
 
 interface BandChartProps {
   /** Empty while there is no reading. */
@@ -44,7 +44,8 @@ export const BandChart = ({ bands, scale, topDb, legend }: BandChartProps) => {
       label={`Third-octave bands: ${summary}`}
       legend={legend}
       xAxis={createFrequencyAxis(decimalSeparator)}
-      yAxis={{ domain: [topDb - LEVEL_SPAN_DB, topDb], unit: scale.unit }}
+      yAxis={createLevelAxis(topDb, LEVEL_SPAN_DB, scale)}
+      minHeight={MIN_CHART_HEIGHT_DP}
     >
       {(plot) => {
         if (loudestBand === null) return null;

@@ -7,7 +7,13 @@ import { formatElapsedTime, getLevelSymbols, type LevelScale } from '@/domain/so
 import type { SoundResult } from '@/domain/sound/result';
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-import { getAxisBottomDb, getAxisTopDb } from './axes';
+import {
+  createLevelAxis,
+  EMPTY_LEVEL_DBFS,
+  getAxisBottomDb,
+  getAxisTopDb,
+  MIN_CHART_HEIGHT_DP,
+} from './axes';
 
 interface HistoryChartProps {
   result: SoundResult | null;
@@ -16,7 +22,6 @@ interface HistoryChartProps {
 
 const TIME_SPANS_S = [10, 30, HISTORY_DURATION_S];
 const MIN_LEVEL_SPAN_DB = 30;
-const EMPTY_LEVEL_DBFS = -40;
 
 export const HistoryChart = ({ result, scale }: HistoryChartProps) => {
   const colors = useThemeColors();
@@ -34,7 +39,8 @@ export const HistoryChart = ({ result, scale }: HistoryChartProps) => {
       label={`Level history of the last ${Math.round(elapsedS - startS)} seconds`}
       legend={result ? `dashed: ${getLevelSymbols(result.weighting).leq}` : undefined}
       xAxis={{ domain: [startS, startS + spanS], unit: '', formatTick: formatElapsedTime }}
-      yAxis={{ domain: [Math.min(bottomDb, topDb - MIN_LEVEL_SPAN_DB), topDb], unit: scale.unit }}
+      yAxis={createLevelAxis(topDb, Math.max(topDb - bottomDb, MIN_LEVEL_SPAN_DB), scale)}
+      minHeight={MIN_CHART_HEIGHT_DP}
     >
       {(plot) =>
         result && (

@@ -6,7 +6,7 @@ import type { LevelScale } from '@/domain/sound/notation';
 import type { SoundResult } from '@/domain/sound/result';
 import type { SoundView } from '@/hooks/sound/useSoundView';
 
-import { getAxisTopDb } from './axes';
+import { EMPTY_LEVEL_DBFS, getAxisTopDb } from './axes';
 import { BandChart } from './BandChart';
 import { HistoryChart } from './HistoryChart';
 import { SpectrumChart } from './SpectrumChart';
@@ -23,7 +23,6 @@ const CHART_OPTIONS = [
 ] as const;
 
 const AXIS_HOLD_DURATION_S = 5;
-const EMPTY_LEVEL_DBFS = -40;
 
 /** The broadband level that no band exceeds. Recent maxima keep the axis from jumping. */
 const getCeilingDbfs = ({ levelDbfs, leqDbfs, historyDbfs }: SoundResult): number =>

@@ -2,8 +2,8 @@ import { PrimaryReading } from '@/components/display/PrimaryReading';
 import type { DisplayValue } from '@/components/display/Quantity';
 import { MIN_LEVEL_DBFS } from '@/domain/sound/decibels';
 import {
+  formatElapsedTime,
   formatLevel,
-  getLevelSymbols,
   type LevelScale,
   RELATIVE_SCALE,
 } from '@/domain/sound/notation';
@@ -15,13 +15,22 @@ interface SoundHeadlineProps {
   scale: LevelScale;
   isSilent: boolean;
   isClipping: boolean;
+  isHeld: boolean;
 }
 
 /** The live level, or the Leq of a finished measurement. */
-export const SoundHeadline = ({ result, scale, isSilent, isClipping }: SoundHeadlineProps) => {
+export const SoundHeadline = ({
+  result,
+  scale,
+  isSilent,
+  isClipping,
+  isHeld,
+}: SoundHeadlineProps) => {
   const { decimalSeparator } = useDisplayPreferences();
   const levelDbfs = isSilent ? MIN_LEVEL_DBFS : (result?.levelDbfs ?? result?.leqDbfs ?? null);
-  const name = result?.levelDbfs === null ? getLevelSymbols(result.weighting).leq : 'Sound level';
+  const levelName = isHeld ? 'Held level' : 'Sound level';
+  const name =
+    result?.levelDbfs === null ? `Average over ${formatElapsedTime(result.durationS)}` : levelName;
 
   const createValue = (label: string, { offsetDb, unit }: LevelScale): DisplayValue => ({
     label,

@@ -8,7 +8,7 @@ import { formatFrequency, type LevelScale } from '@/domain/sound/notation';
 import type { SoundSpectrum } from '@/domain/sound/spectrum';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 
-import { createFrequencyAxis } from './axes';
+import { createFrequencyAxis, createLevelAxis, MIN_CHART_HEIGHT_DP } from './axes';
 
 interface SpectrumChartProps {
   spectrum: SoundSpectrum | null;
@@ -60,7 +60,8 @@ export const SpectrumChart = ({
       label={`Spectrum: ${toneText === null ? 'no tone' : `tone at ${toneText}`}`}
       legend={legend}
       xAxis={createFrequencyAxis(decimalSeparator)}
-      yAxis={{ domain: [topDb - LEVEL_SPAN_DB, topDb], unit: scale.unit }}
+      yAxis={createLevelAxis(topDb, LEVEL_SPAN_DB, scale)}
+      minHeight={MIN_CHART_HEIGHT_DP}
     >
       {(plot) => (
         <>
