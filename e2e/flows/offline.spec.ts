@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getButton, openApp, tap, test } from '../support/app';
+import { recordVibration } from '../support/vibration';
 
 const save = async (page) => {
   await tap(page, 'Save');
@@ -12,7 +13,7 @@ const TOOL_STEPS = {
   Exposure: save,
   Level: save,
   Vibration: async (page) => {
-    await tap(page, 'Record');
+    await recordVibration(page);
     await save(page);
   },
   Sound: save,
@@ -25,7 +26,7 @@ const TOOL_STEPS = {
   },
   Ruler: save,
   Converter: async (page) => {
-    await page.getByRole('radio', { name: 'Temperature' }).click();
+    await page.getByRole('radio', { name: 'Temperature', exact: true }).click();
     await page.getByLabel('Value').fill('100');
     await expect(getButton(page, /212 °F/)).toBeVisible();
   },

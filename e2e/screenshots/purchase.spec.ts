@@ -36,6 +36,7 @@ defineScene(
   { route: '/settings', controls: { storeResponse: 'slow' } },
   async (page, capture) => {
     await tap(page, /^Remove ads/);
+    await showPurchaseSection(page);
     await capture('purchase-waiting');
   },
 );

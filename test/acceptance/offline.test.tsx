@@ -21,7 +21,7 @@ const readDisplay = async () => {
 };
 
 const openToolOffline = async (title) => {
-  const app = await renderApp({ controls: { online: false }, settings: { vibrationDurationS: 2 } });
+  const app = await renderApp({ controls: { online: false }, settings: { vibrationWindowS: 2 } });
   await press(title);
   await layOutPanels();
   return app;

@@ -40,42 +40,45 @@ export const PurchaseSection = () => {
   useEffect(() => dismissBillingResult, []);
 
   return (
-    <View className="gap-2">
-      <Section title="Ads">
-        {isOwned ? (
-          <ListRow
-            icon="check-decagram"
-            color="accent"
-            title="Ads removed"
-            subtitle="Thank you for supporting Plumbline."
-          />
-        ) : (
-          <ListRow
-            icon="advertisements-off"
-            title="Remove ads"
-            subtitle="One-time purchase"
-            value={price ?? undefined}
-            accessory={waitingOperation === 'purchase' ? spinner : undefined}
-            isDisabled={waitingOperation === 'restore'}
-            onPress={() => purchaseAdRemoval(services)}
-          />
-        )}
+    <Section title="Ads">
+      {/* Above the rows, where it is on screen even when the tapped row is at the bottom edge. */}
+      {message && (
+        <View className="p-2">
+          <Banner {...message} />
+        </View>
+      )}
+      {isOwned ? (
         <ListRow
-          icon="restore"
-          title="Restore purchase"
-          accessory={waitingOperation === 'restore' ? spinner : undefined}
-          isDisabled={waitingOperation === 'purchase'}
-          onPress={() => restorePurchase(services)}
+          icon="check-decagram"
+          color="accent"
+          title="Ads removed"
+          subtitle="Thank you for supporting Plumbline."
         />
-        {isPrivacyOptionsRequired && !isOwned && (
-          <ListRow
-            icon="shield-account-outline"
-            title="Ad privacy choices"
-            onPress={() => consentAction.run(() => changeAdConsent(services))}
-          />
-        )}
-      </Section>
-      {message && <Banner {...message} />}
-    </View>
+      ) : (
+        <ListRow
+          icon="advertisements-off"
+          title="Remove ads"
+          subtitle="One-time purchase"
+          value={price ?? undefined}
+          accessory={waitingOperation === 'purchase' ? spinner : undefined}
+          isDisabled={waitingOperation === 'restore'}
+          onPress={() => purchaseAdRemoval(services)}
+        />
+      )}
+      <ListRow
+        icon="restore"
+        title="Restore purchase"
+        accessory={waitingOperation === 'restore' ? spinner : undefined}
+        isDisabled={waitingOperation === 'purchase'}
+        onPress={() => restorePurchase(services)}
+      />
+      {isPrivacyOptionsRequired && !isOwned && (
+        <ListRow
+          icon="shield-account-outline"
+          title="Ad privacy choices"
+          onPress={() => consentAction.run(() => changeAdConsent(services))}
+        />
+      )}
+    </Section>
   );
 };

@@ -6,7 +6,6 @@ import { updateSetting } from '@/actions/settings';
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/controls/TextField';
-import { AppText } from '@/components/display/AppText';
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { Screen } from '@/components/layout/Screen';
@@ -95,10 +94,14 @@ export const ReportForm = ({ filter, entryCount, jobName }: ReportFormProps) => 
         value={paperSize}
         onChange={setPaperSize}
       />
-      <AppText variant="label" weight="regular" color="secondary" className="pt-1">
-        The report has a summary, trends, tables, photos, quality flags, the calibration used and
-        the accuracy notice. It is made on this phone, in {preferences.unitSystem} units.
-      </AppText>
+      <Section
+        title="In the report"
+        footer={`Made on this phone, in ${preferences.unitSystem} units.`}
+      >
+        <ListRow icon="format-list-checks" title="Summary and alert limits" />
+        <ListRow icon="chart-line" title="Trends, tables and photos" />
+        <ListRow icon="target" title="Flags, calibration and accuracy" />
+      </Section>
     </Screen>
   );
 };

@@ -39,7 +39,7 @@ const listResultNames = (measurement: Measurement): string[] => {
   return [mainName, ...otherNames];
 };
 
-/** A column holds one value in one unit. */
+/** A column holds one value in one unit. `measurements` are of one tool. */
 export const selectColumns = (measurements: Measurement[]): Column[] => {
   const columns = new Map<string, Column>();
   for (const source of measurements) {
@@ -48,7 +48,8 @@ export const selectColumns = (measurements: Measurement[]): Column[] => {
       if (!columns.has(key)) columns.set(key, { name, storedUnit: source.units[name], source });
     }
   }
-  return [...columns.values()].slice(0, MAX_COLUMN_COUNT);
+  // The Reader's names and values have any length, so several columns could overflow the page.
+  return [...columns.values()].slice(0, measurements[0].tool === 'ocr' ? 1 : MAX_COLUMN_COUNT);
 };
 
 export const hasColumnValue = ({ units }: Measurement, { name, storedUnit }: Column): boolean =>

@@ -7,7 +7,12 @@ import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { DisplayPreferences } from '@/domain/preferences';
 
-import { renderAccuracyNotice, renderFlags, renderPhotos, renderTraceability } from './appendix';
+import {
+  renderAccuracyNotice,
+  renderFlags,
+  renderPhotos,
+  renderTraceability,
+} from './supportingSections';
 import { type Html, markup, trustMarkup } from './html';
 import { formatDateTime, formatPeriod } from './notation';
 import { buildOutline, type Outline, type PointGroup, type ReadingGroup } from './outline';
@@ -112,10 +117,10 @@ export const buildReportHtml = (content: ReportContent, options: ReportOptions):
 </head><body>
 ${renderHeader(content, options, isOneJob ? content.points[0].jobName : null)}
 ${renderSummary(outline, !isOneJob, preferences)}
+${renderTraceability(outline, preferences)}
+${renderAccuracyNotice()}
 ${renderReadings(outline, !isOneJob, preferences)}
 ${renderPhotos(outline, content.photoUris, preferences)}
 ${renderFlags(outline)}
-${renderTraceability(outline, preferences)}
-${renderAccuracyNotice()}
 </body></html>`.markup;
 };

@@ -42,7 +42,7 @@ body {
 @media screen { body { max-width: 595pt; margin: auto; padding: ${PAGE_MARGIN_PT}pt; } }
 
 h1 { font-size: 22pt; line-height: 1.15; letter-spacing: -0.3pt; margin: 3pt 0 12pt; }
-h2 { font-size: 13pt; padding: 20pt 0 7pt; break-after: avoid; }
+h2 { font-size: 13pt; margin: 20pt 0 7pt; break-after: avoid; }
 h3 { font-size: 11pt; }
 h1, h3, .typed { white-space: pre-wrap; }
 small, .secondary { color: ${secondary}; }
@@ -69,15 +69,17 @@ dt { color: ${secondary}; font-size: 7.5pt; }
 
 table { width: 100%; border-collapse: collapse; }
 table + table, .footnote + table { margin-top: 10pt; }
-th, td { padding: 2.5pt 5pt; text-align: left; vertical-align: baseline; }
+th, td { padding: 2.25pt 5pt; line-height: 1.3; text-align: left; vertical-align: baseline; }
 th { color: ${secondary}; font-size: 7.5pt; font-weight: 600; vertical-align: bottom; overflow-wrap: normal; }
 thead { border-bottom: 0.75pt solid ${text}; break-inside: avoid; break-after: avoid; }
 tbody { border-bottom: 0.5pt solid ${rule}; }
 tbody.exceeded { background: ${dangerFill}; }
 .number { text-align: right; font-variant-numeric: tabular-nums; overflow-wrap: normal; }
 .compact { width: 1%; white-space: nowrap; }
-.status-column { width: 20%; }
+.name-column { width: 26%; }
+.status-column { width: 19%; }
 .numbers { width: 20%; }
+.limit { overflow-wrap: normal; }
 .nowrap { white-space: nowrap; }
 .main { font-weight: 700; }
 .index-column { width: 5%; }
@@ -87,7 +89,7 @@ tbody.exceeded { background: ${dangerFill}; }
 td.remarks, .continuation td { font-size: 8pt; }
 .continuation td { padding-top: 0; }
 
-.group + .group { margin-top: 20pt; }
+.group + .group { margin-top: 17pt; }
 .group-heading { display: flex; justify-content: space-between; align-items: baseline; }
 .group-heading > span { margin-left: 12pt; white-space: nowrap; }
 .lead + table { margin-top: 4pt; }

@@ -60,7 +60,7 @@ const renderPointRow = (
     <td><span class="typed">${point.name}</span>${showsJobName && markup`<small class="line typed">${jobName}</small>`}</td>
     <td>${latest ? renderLatestReading(latest, preferences) : MISSING_VALUE}</td>
     <td class="nowrap">${latest ? formatDate(latest.takenAt) : MISSING_VALUE}</td>
-    <td class="nowrap">${formatLimit(point, preferences) ?? MISSING_VALUE}</td>
+    <td class="limit">${formatLimit(point, preferences) ?? MISSING_VALUE}</td>
     <td>${renderStatus(status)}
       ${earlierOverLimitCount > 0 && markup`<small class="line">${formatNounCount(earlierOverLimitCount, 'earlier reading')} outside</small>`}
       ${skippedAt !== null && markup`<small class="line">Not running on the route of ${formatDate(skippedAt)}</small>`}</td>
@@ -82,7 +82,7 @@ export const renderSummary = (
 ): Html => {
   const { pointGroups, toolGroups } = outline;
   const pointTable = markup`<table>
-    <thead><tr><th>Point</th><th>Latest reading</th><th>Taken</th><th>Limit</th><th class="status-column">Status</th></tr></thead>
+    <thead><tr><th class="name-column">Point</th><th class="name-column">Latest reading</th><th>Taken</th><th>Limit</th><th class="status-column">Status</th></tr></thead>
     ${pointGroups.map((group) => renderPointRow(group, showsJobName, preferences))}</table>`;
   const toolTable = markup`<table>
     <thead><tr><th>${pointGroups.length > 0 ? 'Not at a point' : 'Tool'}</th><th>Taken</th><th class="number">Readings</th><th class="number">Calibrated</th><th class="number">Flagged</th></tr></thead>

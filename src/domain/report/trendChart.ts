@@ -11,7 +11,7 @@ import { formatStoredValue } from './notation';
 import { REPORT_COLORS } from './styles';
 
 const WIDTH_PT = 500;
-const HEIGHT_PT = 108;
+const HEIGHT_PT = 98;
 const MARGIN_PT = { top: 18, right: 14, bottom: 16 };
 const FONT_SIZE_PT = 7.5;
 const CHARACTER_WIDTH_PT = 4.6;
