@@ -1,8 +1,9 @@
-import { Dimensions } from 'react-native';
-
 import type { ScreenDensity } from '@/services/screenDensity';
 
 import { defineControls } from '../simulator/controls';
+
+/** A 6.1-inch phone, whatever the size of the browser window. */
+const SCREEN_SIZE = { widthDp: 390, heightDp: 844 };
 
 const screenControls = defineControls('Screen', {
   // An iPhone with 460 pixels per inch at three pixels per point.
@@ -12,7 +13,6 @@ const screenControls = defineControls('Screen', {
 export const fakeScreenDensity: ScreenDensity = {
   getMetrics: () => {
     const { dpPerInch } = screenControls.getState();
-    const { width, height } = Dimensions.get('window');
-    return { dpPerInch: dpPerInch > 0 ? dpPerInch : null, widthDp: width, heightDp: height };
+    return { dpPerInch: dpPerInch > 0 ? dpPerInch : null, ...SCREEN_SIZE };
   },
 };

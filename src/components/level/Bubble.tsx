@@ -45,7 +45,7 @@ export const Bubble = ({ offsetX, offsetY = 0, ...shapeProps }: BubbleProps) => 
     transform: [{ translateX: translateX.get() }, { translateY: translateY.get() }],
   }));
   return (
-    <Animated.View style={[{ position: 'absolute' }, offsetStyle]}>
+    <Animated.View testID="bubble" style={[{ position: 'absolute' }, offsetStyle]}>
       <BubbleShape {...shapeProps} />
     </Animated.View>
   );

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { UnitSystem } from '@/domain/preferences';
 import type { RulerMarker } from '@/hooks/ruler/useRulerMarkers';
@@ -31,7 +30,7 @@ export const RulerCanvas = ({
   onChangeLength,
 }: RulerCanvasProps) => (
   <View className="w-[44%] max-w-80 overflow-hidden border-x border-border bg-panel">
-    <GestureHandlerRootView
+    <View
       testID="ruler"
       style={{ position: 'absolute', top: PADDING_DP, bottom: PADDING_DP, left: 0, right: 0 }}
       onLayout={({ nativeEvent: { layout } }) => {
@@ -55,6 +54,6 @@ export const RulerCanvas = ({
           onAdjust={(direction) => onAdjust(marker, direction)}
         />
       ))}
-    </GestureHandlerRootView>
+    </View>
   </View>
 );
