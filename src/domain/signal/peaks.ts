@@ -1,12 +1,12 @@
 import { estimateMedian } from './median';
 
-export interface SpectralPeak {
+interface SpectralPeak {
   frequencyHz: number;
   /** Interpolated, in the scale of the searched spectrum. */
   power: number;
 }
 
-export interface PeakSearch {
+interface PeakSearch {
   binWidthHz: number;
   minHz: number;
   maxHz: number;

@@ -5,7 +5,7 @@ import type { VibrationWarning } from './warnings';
 
 const MAX_RATE_DIFFERENCE_FRACTION = 0.05;
 
-export interface BaselineComparison {
+interface BaselineComparison {
   /** Null when the baseline's RMS is zero. */
   rmsChangePercent: number | null;
   /** Null unless both recordings have a dominant frequency. */

@@ -30,7 +30,7 @@ export interface VibrationPeak {
 }
 
 /** The sum of the three axes' power spectra. */
-export interface PowerSpectrum {
+interface PowerSpectrum {
   power: Float64Array;
   binWidthHz: number;
   resolutionHz: number;

@@ -1,4 +1,4 @@
-export interface VibrationStatistics {
+interface VibrationStatistics {
   /** Each axis with its mean, and so gravity, removed. */
   centeredAxes: Float64Array[];
   axisRmsMps2: number[];

@@ -6,7 +6,7 @@ const AXIS_NAMES = ['x', 'y', 'z'] as const;
 // Two points per bucket give about one per dp of a phone's chart.
 const MAX_BUCKET_COUNT = 200;
 
-export interface WaveformPoint {
+interface WaveformPoint {
   /** From the first sample. */
   timeS: number;
   accelerationMps2: number;
