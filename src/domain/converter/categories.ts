@@ -30,7 +30,7 @@ export const converterSelectionSchema = z.object({
   unitSymbol: z.string(),
 });
 
-export type ConverterSelection = z.infer<typeof converterSelectionSchema>;
+type ConverterSelection = z.infer<typeof converterSelectionSchema>;
 
 export interface CategoryUnit {
   category: UnitCategory;

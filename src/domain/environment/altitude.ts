@@ -5,7 +5,7 @@ export const pressureReferenceSchema = z.object({
   setAt: z.iso.datetime(),
 });
 
-export type PressureReference = z.infer<typeof pressureReferenceSchema>;
+type PressureReference = z.infer<typeof pressureReferenceSchema>;
 
 /** Weather moves the pressure by about 1 hPa in a few hours, and 1 hPa reads as 8 m. */
 export const STALE_REFERENCE_AGE_MIN = 30;

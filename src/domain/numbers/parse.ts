@@ -3,7 +3,7 @@ import type { DecimalSeparator } from '@/domain/preferences';
 import { formatSignificant } from './format';
 import { normalizeNumberText } from './normalize';
 
-export type ParseFailure =
+type ParseFailure =
   | { isValid: false; reason: 'empty' | 'invalid' }
   | {
       isValid: false;
@@ -14,14 +14,14 @@ export type ParseFailure =
       decimalValue: number;
     };
 
-export type ParseResult = { isValid: true; value: number } | ParseFailure;
+type ParseResult = { isValid: true; value: number } | ParseFailure;
 
 const MAX_TEXT_LENGTH = 1000;
 const INVALID: ParseFailure = { isValid: false, reason: 'invalid' };
 
 const SIGNED_NUMBER = /^([+-]?) *(.*)$/;
 /** "3/8", "1 1/2" or "1-1/2". */
-const FRACTION = /^(?:(\d[\d ']*?)(?: +| *- *))?(\d+) *\/ *(\d+)$/;
+const FRACTION = /^(?:(\d[\d ']*?)(?: +|-))?(\d+) *\/ *(\d+)$/;
 const MANTISSA_AND_EXPONENT = /^([\d.,' ]*[\d.,])(?: ?e([+-]?\d+))?$/i;
 const THOUSANDS_GROUPS = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$/;
 /** Indian grouping: "12,34,567". */

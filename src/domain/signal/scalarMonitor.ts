@@ -13,7 +13,7 @@ export interface HistoryPoint {
   value: number;
 }
 
-export interface ScalarStatistics {
+interface ScalarStatistics {
   minimum: number;
   /** Weighted by time. */
   mean: number;
