@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { useJobsStore } from '@/stores/jobs.store';
 
 import { getButton, waitForFirstReading, waitForSmoothing } from '../support/readings';
+import { buildJob, buildPoint } from '../support/records';
 import { advanceTime, changeControls, press, renderApp, typeText } from '../support/renderApp';
 
 const openLight = async (controls = {}, settings = {}, route = '/light') => {
@@ -194,6 +197,41 @@ describe('a light survey', () => {
     await addSpots([500]);
     await press('Back');
     await press('Light');
+    expect(getButton('1 spot')).toBeVisible();
+  });
+});
+
+describe('a change of the active point', () => {
+  const activatePoint = (id) => {
+    const activePoint = {
+      point: buildPoint({ id, tool: 'light' }),
+      job: buildJob(),
+      inspectionRoute: null,
+    };
+    return act(async () => useJobsStore.setState({ activePoint }));
+  };
+
+  it('restarts the maximum', async () => {
+    await openLight({ lux: 500 });
+    await activatePoint('first');
+    await changeLux(200);
+    await activatePoint('second');
+    await waitForFirstReading();
+    expect(screen.getByLabelText('Maximum: 200 lx')).toBeVisible();
+  });
+
+  it('starts a new survey', async () => {
+    await openLight();
+    await activatePoint('first');
+    await addSpots([500]);
+    await activatePoint('second');
+    expect(getButton('0 spots')).toBeVisible();
+  });
+
+  it('keeps a survey that was started without a point', async () => {
+    await openLight();
+    await addSpots([500]);
+    await activatePoint('first');
     expect(getButton('1 spot')).toBeVisible();
   });
 });

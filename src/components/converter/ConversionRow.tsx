@@ -42,9 +42,9 @@ export const ConversionRow = ({ unit, value, isSource, onSelect }: ConversionRow
         accessibilityHint="Converts from this unit"
         disabled={!hasResult}
         onPress={() => hasResult && onSelect(unit, value)}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+        className="min-h-14 flex-1 flex-row flex-wrap content-center items-center gap-x-3 py-2 active:opacity-60"
       >
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+        <View className="shrink grow basis-20 flex-row flex-wrap items-baseline gap-x-1.5">
           <AppText variant="strong" color={color}>
             {unit.symbol}
           </AppText>
@@ -59,7 +59,7 @@ export const ConversionRow = ({ unit, value, isSource, onSelect }: ConversionRow
           isNumeric
           color={hasResult ? color : 'secondary'}
           maxFontSizeMultiplier={1.4}
-          className="max-w-[70%] text-right"
+          className="ml-auto"
         >
           {text}
         </AppText>

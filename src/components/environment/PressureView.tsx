@@ -12,7 +12,7 @@ interface PressureViewProps {
   reading: EnvironmentSensors['reading'];
 }
 
-/** About 4 m of height: noise does not fill the chart, and ticks are at least 0.1 hPa apart. */
+/** About 4 m of height, so that sensor noise does not fill the chart. */
 const CHART_MARGIN_HPA = 0.5;
 
 const getPressureDomain = (minimum: number, maximum: number): [number, number] => [
@@ -51,7 +51,7 @@ export const PressureView = ({
         metricUnit="hPa"
         durationS={PRESSURE_HISTORY_DURATION_S}
         getDomain={getPressureDomain}
-        fractionDigits={preferences.unitSystem === 'metric' ? 1 : 3}
+        fractionDigits={preferences.unitSystem === 'metric' ? 2 : 3}
         legend={
           reference.text ? `reference ${joinUnit(reference.text, reference.unit ?? '')}` : undefined
         }

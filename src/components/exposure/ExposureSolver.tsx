@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { applySolution, type ExposureSettings, solveExposure } from '@/domain/exposure/exposure';
 import { EXPOSURE_PARAMETERS, type ExposureParameter } from '@/domain/exposure/scales';
 import type { LightLevel } from '@/domain/light/illuminance';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useServices } from '@/hooks/useServices';
 
 import { ExposureScale } from './ExposureScale';
@@ -21,14 +22,15 @@ const SOLVE_FOR_OPTIONS = [
 ] as const;
 
 /** In a shorter window the third scale is out of view, so the solved one comes first. */
-const FULL_LAYOUT_MIN_HEIGHT_DP = 740;
+const FULL_LAYOUT_MIN_HEIGHT_DP = 780;
 
 export const ExposureSolver = ({ level, settings, onChange }: ExposureSolverProps) => {
   const { haptics } = useServices().system;
   const solution = level && solveExposure(level.ev100, settings);
   const { indexes, solveFor } = applySolution(settings, solution);
 
-  const isShortWindow = useWindowDimensions().height < FULL_LAYOUT_MIN_HEIGHT_DP;
+  const { height } = useWindowDimensions();
+  const isShortWindow = !useIsWideWindow() && height < FULL_LAYOUT_MIN_HEIGHT_DP;
   const parameters = isShortWindow
     ? [solveFor, ...EXPOSURE_PARAMETERS.filter((parameter) => parameter !== solveFor)]
     : EXPOSURE_PARAMETERS;
