@@ -10,7 +10,7 @@ import renderedScenes from './scenes.json';
 
 export const SCENE_NAMES = ['lcd', 'led', 'nameplate', 'blank'] as const;
 
-export type SceneName = (typeof SCENE_NAMES)[number];
+type SceneName = (typeof SCENE_NAMES)[number];
 
 /** The size of a section of scenes.html. */
 export const SCENE_SIZE: Size = { width: 720, height: 960 };

@@ -14,8 +14,8 @@ type ImageServices = Pick<Services, 'images'>;
 /** A nameplate that fills half of this photo keeps the 16 px per character that ML Kit needs. */
 const PHOTO_OPTIONS: JpegOptions = { maxSize: { width: 2048, height: 2048 }, quality: 0.85 };
 const THUMBNAIL_OPTIONS: JpegOptions = { maxSize: { width: 480, height: 480 }, quality: 0.7 };
-/** Decoding the JPEG costs more than reading its digits, so it is no larger than they need. */
-const DISPLAY_OPTIONS: JpegOptions = { maxSize: { width: 480, height: 160 }, quality: 0.95 };
+/** Decoding time grows with the area, and a smaller crop loses readings. */
+const DISPLAY_OPTIONS: JpegOptions = { maxSize: { width: 640, height: 200 }, quality: 0.95 };
 
 /** Never rejects: a temporary image that stays is in the cache, which the system empties. */
 export const discardImage = ({ images }: ImageServices, uri: string): Promise<void> =>

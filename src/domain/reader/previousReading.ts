@@ -3,7 +3,7 @@ import type { MeasurementContent } from '@/domain/measurements/toolDescription';
 
 import { MAX_READING_DIGITS, readerDescription } from './description';
 
-export interface MeterReading {
+interface MeterReading {
   value: number;
   unit: string;
 }
