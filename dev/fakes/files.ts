@@ -24,7 +24,7 @@ interface FakeFilesOptions {
 export const encodeDataUri = (bytes: Uint8Array, mimeType: string): string =>
   `data:${mimeType};base64,${btoa(strFromU8(bytes, true))}`;
 
-export const decodeDataUri = (uri: string): Uint8Array => {
+const decodeDataUri = (uri: string): Uint8Array => {
   const header = /^data:[^,]*;base64,/.exec(uri);
   if (!header) throw new RangeError(`sourceUri must be a base64 data URI, received "${uri}"`);
   return strToU8(atob(uri.slice(header[0].length)), true);

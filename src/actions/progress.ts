@@ -8,7 +8,7 @@ export interface TaskOptions {
 }
 
 /** Records that `count` more units are done. Rejects once the task's signal is aborted. */
-export type AdvanceProgress = (count: number) => Promise<void>;
+type AdvanceProgress = (count: number) => Promise<void>;
 
 export const trackProgress = (
   totalCount: number,

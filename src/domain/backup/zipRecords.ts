@@ -23,7 +23,7 @@ export const MAX_TAIL_BYTES = END_RECORD_BYTES + 0xffff;
 const STORED_METHOD = 0;
 const INFLATE_CHUNK_BYTES = 16_384;
 
-export interface ZipDirectory {
+interface ZipDirectory {
   entryCount: number;
   sizeBytes: number;
   offset: number;
