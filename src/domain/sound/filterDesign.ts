@@ -14,7 +14,7 @@ interface Biquad {
   a2: number;
 }
 
-export interface FilterDesign {
+interface FilterDesign {
   /** 1 − pole, for each first-order high-pass section (1 − z⁻¹) / (1 − pole·z⁻¹). */
   highPassSteps: { dc: number; low: number; lowMid: number; mid: number };
   lowPass: Biquad;

@@ -16,7 +16,7 @@ export interface TimeWeightedLevels {
   historyDbfs: number[];
 }
 
-export interface LevelDetector {
+interface LevelDetector {
   /** Adds one block to the level and its statistics. */
   addBlock(blockMeanSquare: number): void;
   /** Replaces the level, which otherwise rises from silence, with that of a settled detector. */

@@ -17,7 +17,7 @@ type WeightedLevels = Record<TimeWeighting, TimeWeightedLevels> & { leqDbfs: num
 
 export type SoundLevels = Record<FrequencyWeighting, WeightedLevels>;
 
-export interface LevelMeter {
+interface LevelMeter {
   /** Starts the filters at the DC offset of `samples`, without measuring them. */
   startFilters(samples: Float32Array): void;
   /** Also brings every level to that of `samples`, so that Slow need not rise from silence. */

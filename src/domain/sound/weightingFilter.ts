@@ -1,7 +1,7 @@
 import { designWeightingFilters } from './filterDesign';
 import { type FrequencyWeighting, mapWeightings } from './weighting';
 
-export interface WeightingFilter {
+interface WeightingFilter {
   /** Filters the samples from `startIndex` up to `endIndex` and adds up their squares. */
   accumulate(samples: Float32Array, startIndex: number, endIndex: number): void;
   /** The sum of the squared weighted samples since `clearEnergy`. */
