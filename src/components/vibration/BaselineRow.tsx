@@ -14,7 +14,7 @@ interface BaselineRowProps {
   onPress: () => void;
 }
 
-const THUMBNAIL_DP = { width: 56, height: 40 };
+const THUMBNAIL_DP = { width: 40, height: 36 };
 
 const SpectrumThumbnail = ({ amplitudesMps2 }: Pick<Baseline['spectrum'], 'amplitudesMps2'>) => {
   const { width, height } = THUMBNAIL_DP;
