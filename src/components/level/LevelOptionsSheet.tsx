@@ -11,7 +11,7 @@ const POSE_OPTIONS = [
   { value: 'automatic', label: 'Auto' },
   { value: 'flat', label: 'Flat' },
   { value: 'longEdge', label: 'Long edge' },
-  { value: 'shortEdge', label: 'Short edge' },
+  { value: 'shortEdge', label: 'Upright' },
 ] as const;
 
 interface LevelOptionsSheetProps {
