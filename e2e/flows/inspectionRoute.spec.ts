@@ -24,7 +24,7 @@ const save = async (page) => {
 test('walks a five-point route across three tools with a reload, then makes the report', async ({
   page,
 }) => {
-  await openApp(page, '/jobs');
+  await openApp(page, '/jobs', { vibrationHarmonics: 0, vibrationNoise: 0 });
   await tap(page, 'Create a job');
   await page.getByLabel('Name', { exact: true }).fill('Plant 2');
   await tap(page, 'Create job');
