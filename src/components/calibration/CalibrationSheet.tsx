@@ -22,7 +22,7 @@ import { ResetButton } from './ResetButton';
 import { useCalibrationInput } from './useCalibrationInput';
 
 /** How a tool turns the reading of a reference instrument into its calibration value. */
-export interface CalibrationDerivation {
+interface CalibrationDerivation {
   /** "Reference meter shows" */
   label: string;
   unit: string;

@@ -1,6 +1,6 @@
 import type { ScalarSample } from '@/domain/sensors';
 
-export interface MovingWindow {
+interface MovingWindow {
   /** Ignores a sample whose `timestampS` or `value` is not finite. */
   addSample(timestampS: number, value: number): void;
   /**
