@@ -1,6 +1,6 @@
-import type { FormattedValue, ToolDescription } from '@/domain/measurements/toolDescription';
+import type { ToolDescription } from '@/domain/measurements/toolDescription';
 import { formatFixed, formatSignificant, joinUnit } from '@/domain/numbers/format';
-import type { DecimalSeparator, DisplayPreferences } from '@/domain/preferences';
+import type { DecimalSeparator } from '@/domain/preferences';
 import { convertToUnitSystem } from '@/domain/units/unitSystem';
 
 import { getCompassPoint, roundHeading } from './heading';
@@ -46,12 +46,13 @@ const formatNumber = (
   }
 };
 
-const formatValue = (
-  name: string,
-  storedValue: number,
-  storedUnit: string,
-  { unitSystem, decimalSeparator }: DisplayPreferences,
-): FormattedValue => {
+const formatValue: ToolDescription['formatValue'] = (
+  name,
+  storedValue,
+  storedUnit,
+  preferences,
+) => {
+  const { unitSystem, decimalSeparator } = preferences;
   const { value, unit } = convertToUnitSystem(storedValue, storedUnit, unitSystem);
   return {
     label: LEVEL_LABELS[name as LevelValueName] ?? name,
