@@ -30,6 +30,9 @@ export interface DisplayAppearance {
   pointSize: number;
   /** How far the decimal point lies below the baseline. */
   pointDrop: number;
+  hasDecimalComma: boolean;
+  /** Added to the gap that holds the decimal point. */
+  pointGap: number;
   /** The length of a separate minus annunciator, or null where a digit cell shows the sign. */
   minusLength: number | null;
 
@@ -46,11 +49,15 @@ export interface DisplayAppearance {
   backgroundColor: Color;
   segmentColor: Color;
   bezelColor: Color;
+  /** The dark line between the glass and the bezel. */
+  rimWidth: number;
   /** From the digits to the bezel. */
   glassMargins: Margins;
   /** From the digits to the edge of the photo. */
   frameMargins: Margins;
   unlitSegmentOpacity: number;
+  /** Null where an unlit segment is a fainter lit one, as on an LCD. */
+  unlitSegmentColor: Color | null;
   segmentShadowOpacity: number;
   bezelShadowOpacity: number;
   glowOpacity: number;
@@ -64,6 +71,10 @@ export interface DisplayAppearance {
   glareOpacity: number;
   /** A hard-edged reflection, such as a window or the phone itself. */
   reflectionOpacity: number;
+  /** A shadow across part of the instrument. */
+  castShadowOpacity: number;
+  /** Smudges and scratches on the glass. */
+  wearOpacity: number;
   dustCount: number;
   blurRadius: number;
   /** Standard deviation in 8-bit levels. */
@@ -93,6 +104,8 @@ export const CLEAN_LCD: DisplayAppearance = {
   leadingBlankCount: 0,
   pointSize: 0.12,
   pointDrop: 0,
+  hasDecimalComma: false,
+  pointGap: 0,
   minusLength: null,
   unitLabel: '',
   unitLabelHeight: 0.28,
@@ -104,9 +117,11 @@ export const CLEAN_LCD: DisplayAppearance = {
   backgroundColor: [160, 172, 150],
   segmentColor: [35, 42, 45],
   bezelColor: [40, 40, 44],
+  rimWidth: 0,
   glassMargins: createMargins(2),
   frameMargins: createMargins(0.3),
   unlitSegmentOpacity: 0,
+  unlitSegmentColor: null,
   segmentShadowOpacity: 0,
   bezelShadowOpacity: 0,
   glowOpacity: 0,
@@ -116,6 +131,8 @@ export const CLEAN_LCD: DisplayAppearance = {
   lightGradient: 0,
   glareOpacity: 0,
   reflectionOpacity: 0,
+  castShadowOpacity: 0,
+  wearOpacity: 0,
   dustCount: 0,
   blurRadius: 0,
   noiseLevel: 2,

@@ -1,5 +1,11 @@
 import type { DisplayAppearance } from './appearance';
-import { createOctagon, createRectangle, type Polygon, transformPolygons } from './polygon';
+import {
+  createLine,
+  createOctagon,
+  createRectangle,
+  type Polygon,
+  transformPolygons,
+} from './polygon';
 
 export interface DigitRow {
   lit: Polygon[];
@@ -68,9 +74,17 @@ const outlineSegments = (appearance: DisplayAppearance): Record<string, Polygon>
   return { a, b: flipX(f), c: flipY(flipX(f)), d: flipY(a), e: flipY(f), f, g };
 };
 
+const outlinePoint = (x: number, appearance: DisplayAppearance): Polygon[] => {
+  const { pointSize, pointDrop, hasDecimalComma } = appearance;
+  const y = 1 - pointSize / 2 + pointDrop;
+  const dot = createOctagon([x, y], pointSize);
+  const tail = createLine([x, y], [x - pointSize / 3, y + pointSize * 1.4], pointSize / 2);
+  return hasDecimalComma ? [dot, tail] : [dot];
+};
+
 /** Outlines `text` (digits, `-` and `.`) from x = 0, between y = 0 and the baseline at y = 1. */
 export const outlineDigitRow = (text: string, appearance: DisplayAppearance): DigitRow => {
-  const { digitWidth, digitGap, minusLength, pointSize, pointDrop, strokeWidth } = appearance;
+  const { digitWidth, digitGap, minusLength, strokeWidth } = appearance;
   const segments = Object.entries(outlineSegments(appearance));
   const lit: Polygon[] = [];
   const unlit: Polygon[] = [];
@@ -93,9 +107,10 @@ export const outlineDigitRow = (text: string, appearance: DisplayAppearance): Di
         polygon.map(([x, y]) => [left + x * scale, 1 - (1 - y) * scale]),
       );
     }
-    left += digitWidth * scale + digitGap;
-    const point = createOctagon([left - digitGap / 2, 1 - pointSize / 2 + pointDrop], pointSize);
-    if (!isLast) (cell.endsWith('.') ? lit : unlit).push(point);
+    const hasPoint = cell.endsWith('.');
+    const gap = digitGap + (hasPoint ? appearance.pointGap : 0);
+    left += digitWidth * scale + gap;
+    if (!isLast) (hasPoint ? lit : unlit).push(...outlinePoint(left - gap / 2, appearance));
   }
 
   const shear = Math.tan((appearance.slantDeg * Math.PI) / 180);

@@ -69,9 +69,15 @@ const paintInstrument = (
   const { segmentColor, glassMargins: margins, bezelColor } = appearance;
   const renderMask = createMaskRenderer(canvas, appearance);
   const lit = [...row.lit, ...outlineAnnunciators(row.width, appearance)];
-  const glass = [
-    createRectangle(-margins.left, -margins.top, row.width + margins.right, 1 + margins.bottom),
+  const outlineGlass = (outset: number): Polygon[] => [
+    createRectangle(
+      -margins.left - outset,
+      -margins.top - outset,
+      row.width + margins.right + outset,
+      1 + margins.bottom + outset,
+    ),
   ];
+  const glass = outlineGlass(0);
   const invertMask = (mask: Float32Array): Float32Array => mask.map((coverage) => 1 - coverage);
   const [shadowX, shadowY] = [(random() - 0.5) * 0.08, 0.015 + random() * 0.035];
   const castShadow = (polygons: Polygon[], depth: number): Polygon[] =>
@@ -80,11 +86,17 @@ const paintInstrument = (
   const segmentShadow = renderMask(castShadow(lit, 1), 0.015);
   const bezelShadow = invertMask(renderMask(castShadow(glass, 5), 0.035));
   paintMask(canvas, segmentShadow, BLACK, appearance.segmentShadowOpacity);
-  paintMask(canvas, renderMask(row.unlit), segmentColor, appearance.unlitSegmentOpacity);
+  paintMask(
+    canvas,
+    renderMask(row.unlit),
+    appearance.unlitSegmentColor ?? segmentColor,
+    appearance.unlitSegmentOpacity,
+  );
   paintMask(canvas, renderMask(lit, 0.09), segmentColor, appearance.glowOpacity);
   paintMask(canvas, renderMask(lit), segmentColor, 1);
   paintMask(canvas, bezelShadow, BLACK, appearance.bezelShadowOpacity);
-  paintMask(canvas, invertMask(renderMask(glass)), bezelColor, 1);
+  paintMask(canvas, invertMask(renderMask(glass)), BLACK, 0.8);
+  paintMask(canvas, invertMask(renderMask(outlineGlass(appearance.rimWidth))), bezelColor, 1);
 };
 
 const paintGlassDefects = (
@@ -100,7 +112,15 @@ const paintGlassDefects = (
       createOctagon(samplePoint(), 0.015 + random() * 0.035),
     );
   const glare = createOctagon(samplePoint(), 0.4 + random());
-  const reflection = createLine(samplePoint(), samplePoint(), 0.5 + random());
+  const sampleBand = (width: number): Polygon => createLine(samplePoint(), samplePoint(), width);
+  const reflection = sampleBand(0.5 + random());
+  const smudges = Array.from({ length: 12 }, () =>
+    createOctagon(samplePoint(), 0.1 + random() * 0.4),
+  );
+  const scratches = [0.008, 0.012, 0.02].map(sampleBand);
+  paintMask(canvas, renderMask([sampleBand(1.5)], 0.05), BLACK, appearance.castShadowOpacity);
+  paintMask(canvas, renderMask(smudges, 0.07), BLACK, appearance.wearOpacity / 2);
+  paintMask(canvas, renderMask(scratches), WHITE, appearance.wearOpacity);
   paintMask(canvas, renderMask([glare], 0.2), WHITE, appearance.glareOpacity);
   paintMask(canvas, renderMask([reflection], 0.03), WHITE, appearance.reflectionOpacity);
   paintMask(canvas, renderMask(sampleDust()), WHITE, 0.5);

@@ -69,6 +69,8 @@ const sampleBaseAppearance = (sampler: Sampler, seed: number): DisplayAppearance
     leadingBlankCount: sampleItem([0, 0, 0, 1, 2]),
     pointSize,
     pointDrop: sampleDefect(0.25, 0.05),
+    hasDecimalComma: sampleBoolean(0.08),
+    pointGap: sampleDefect(0.15, 0.2),
     unitLabelHeight: sampleRange(0.18, 0.42),
     unitLabelAlignment: sampleItem([0, 0.5, 1, 1]),
     backgroundColor,
@@ -79,6 +81,7 @@ const sampleBaseAppearance = (sampler: Sampler, seed: number): DisplayAppearance
       [225, 225, 220],
       [220, 170, 30],
     ]),
+    rimWidth: sampleDefect(0.5, 0.15),
     glassMargins: sampleMargins(sampler, 0.12, 0.6),
     frameMargins: sampleMargins(sampler, 0.1, sampleItem([0.25, 0.5, 0.8])),
     unlitSegmentOpacity: sampleDefect(0.4, 0.16),
@@ -90,6 +93,8 @@ const sampleBaseAppearance = (sampler: Sampler, seed: number): DisplayAppearance
     lightGradient: sampleRange(0, 0.35),
     glareOpacity: sampleDefect(0.4, 0.6),
     reflectionOpacity: sampleDefect(0.35, 0.25),
+    castShadowOpacity: sampleDefect(0.2, 0.5),
+    wearOpacity: sampleDefect(0.3, 0.3),
     dustCount: Math.round(sampleDefect(0.4, 14)),
     blurRadius: sampleRange(0.004, 0.035),
     noiseLevel: sampleRange(1, 7),
@@ -171,6 +176,46 @@ export const TUNING_STYLES = {
         { backgroundColor: [20, 40, 190], segmentColor: [190, 215, 290] },
       ]),
       unitLabel: sampleItem(['g', 'kg']),
+    }),
+  },
+  recessedLcd: {
+    digitCounts: [2, 3, 4, 5, 6],
+    negativeProbability: 0.05,
+    sampleOverrides: (sampler) => ({
+      digitWidth: sampler.sampleRange(0.4, 0.8),
+      glassMargins: sampleMargins(sampler, 0.04, 0.25),
+      frameMargins: sampleMargins(sampler, 0.05, 0.3),
+      rotationDeg: sampler.sampleRange(-1.5, 1.5),
+      bezelShadowOpacity: sampler.sampleRange(0.2, 0.65),
+      wearOpacity: sampler.sampleRange(0, 0.35),
+      blurRadius: sampler.sampleRange(0.015, 0.05),
+    }),
+  },
+  obliqueLcd: {
+    digitCounts: [2, 3, 4, 5],
+    negativeProbability: 0.1,
+    sampleOverrides: ({ sampleRange }) => {
+      const digitWidth = sampleRange(0.32, 0.95);
+      const strokeWidth = sampleRange(0.12, 0.26) * Math.min(digitWidth, 0.7);
+      return {
+        digitWidth,
+        strokeWidth,
+        pointSize: strokeWidth,
+        digitGap: strokeWidth + sampleRange(0.03, 0.2),
+        slantDeg: sampleRange(-4, 15),
+        unlitSegmentOpacity: sampleRange(0, 0.45),
+        segmentShadowOpacity: sampleRange(0, 0.3),
+        perspective: { horizontal: sampleRange(-0.09, 0.09), vertical: sampleRange(-0.03, 0.03) },
+      };
+    },
+  },
+  daylightLed: {
+    digitCounts: [2, 3, 4],
+    negativeProbability: 0.1,
+    sampleOverrides: (sampler) => ({
+      ...sampleLed(sampler, [[255, 45, 45]]),
+      unlitSegmentColor: [190, 185, 180],
+      unlitSegmentOpacity: sampler.sampleRange(0.1, 0.6),
     }),
   },
   redPanelMeter: {

@@ -1,95 +1,153 @@
 import type { Cell } from './cells';
+import { SEGMENT_NAMES } from './glyphs';
 import type { Plane } from './image';
 import { createFrame, mapToPlane, type Point, type RowFrame, samplePixel } from './rowFrame';
 import type { StrokeMaps } from './strokes';
 
-interface Probe {
-  plane: Plane;
-  u: number;
-  v: number;
-  weight: number;
-  x: number;
-  y: number;
-  position: number;
+/** A correction of a frame, in digit heights. */
+interface Adjustment {
+  top: number;
+  bottom: number;
+  /** Rotation: lowers the right end of the digits and raises the left. */
+  tilt: number;
+  /** Perspective: shortens the right end and lengthens the left. */
+  taper: number;
+  slant: number;
+  /** Perspective: slants the two ends in opposite directions. */
+  convergence: number;
+  shift: number;
 }
 
-const STEPS = [0.08, 0.04, 0.02];
+/** A point of the frame. `position` runs from −1 at the first digit to 1 at the last. */
+interface Anchor extends Point {
+  position: number;
+  v: number;
+}
 
+/** A point that should lie on a stroke of `plane`, or with a negative weight, beyond its end. */
+interface Probe extends Anchor {
+  plane: Plane;
+  weight: number;
+}
+
+const NO_ADJUSTMENT: Adjustment = {
+  top: 0,
+  bottom: 0,
+  tilt: 0,
+  taper: 0,
+  slant: 0,
+  convergence: 0,
+  shift: 0,
+};
+const INITIAL_STEPS: Adjustment = {
+  top: 0.08,
+  bottom: 0.08,
+  tilt: 0.08,
+  taper: 0.04,
+  slant: 0.04,
+  convergence: 0.04,
+  shift: 0.04,
+};
+const STEP_SCALES = [1, 0.5, 0.25];
+/** Quadratic penalties on what one or two digits cannot determine. */
+const TILT_PENALTY = 20;
+const PERSPECTIVE_PENALTY = 50;
+
+const V_BY_HORIZONTAL_SEGMENT: Record<string, number | undefined> = { a: 0, g: 0.5, d: 1 };
+/** A pair of probes across a stroke centres the frame on it. */
+const HORIZONTAL_PROBE_OFFSETS = [-0.03, 0.03];
+/** `depth` is the distance from the top or the bottom of the row. */
+const VERTICAL_PROBES = [
+  { offset: 0, depth: -0.08, weight: -0.5 },
+  { offset: 0, depth: 0.06, weight: 0.4 },
+  { offset: -0.025, depth: 0.15, weight: 0.5 },
+  { offset: 0.025, depth: 0.15, weight: 0.5 },
+  { offset: 0, depth: 0.38, weight: 0.7 },
+];
+
+const listProbes = (
+  strokes: StrokeMaps,
+  { left, right, glyph, contrast }: Cell,
+  createAnchor: (u: number, v: number) => Anchor,
+): Probe[] => {
+  const createProbe = (plane: Plane, u: number, v: number, weight: number): Probe => {
+    const { x, y, position } = createAnchor(u, v);
+    return { x, y, position, v, plane, weight: weight / Math.max(contrast, 1) };
+  };
+  return glyph.litSegments.flatMap((segment) => {
+    const name = SEGMENT_NAMES[segment];
+    const v = V_BY_HORIZONTAL_SEGMENT[name];
+    if (v !== undefined) {
+      return HORIZONTAL_PROBE_OFFSETS.map((offset) =>
+        createProbe(strokes.horizontal, (left + right) / 2, v + offset, 1),
+      );
+    }
+    const u = name === 'b' || name === 'c' ? right : left;
+    const isUpper = name === 'b' || name === 'f';
+    return VERTICAL_PROBES.map(({ offset, depth, weight }) =>
+      createProbe(strokes.vertical, u + offset, isUpper ? depth : 1 - depth, weight),
+    );
+  });
+};
+
+const displaceAnchor = (
+  { x, y, position, v }: Anchor,
+  adjustment: Adjustment,
+  digitHeightPx: number,
+): Point => {
+  const { top, bottom, tilt, taper, slant, convergence, shift } = adjustment;
+  const elevation = 1 - 2 * v;
+  return {
+    x: x + ((slant + convergence * position) * elevation + shift) * digitHeightPx,
+    y: y + (top * (1 - v) + bottom * v + (tilt + taper * elevation) * position) * digitHeightPx,
+  };
+};
+
+/** Coordinate ascent with shrinking steps. */
+const optimizeAdjustment = (getScore: (adjustment: Adjustment) => number): Adjustment => {
+  let best = NO_ADJUSTMENT;
+  let bestScore = getScore(best);
+  for (const scale of STEP_SCALES) {
+    for (const key of Object.keys(INITIAL_STEPS) as (keyof Adjustment)[]) {
+      const step = INITIAL_STEPS[key] * scale;
+      for (const value of [best[key] - step, best[key] + step]) {
+        const candidate = { ...best, [key]: value };
+        const score = getScore(candidate);
+        if (score > bestScore) [best, bestScore] = [candidate, score];
+      }
+    }
+  }
+  return best;
+};
+
+/** Moves the corners of `frame` so that the lit segments of `cells` lie on strokes. */
 export const alignFrame = (strokes: StrokeMaps, frame: RowFrame, cells: Cell[]): RowFrame => {
   const centre = (cells[0].left + cells[cells.length - 1].right) / 2;
-  const halfSpan = Math.max(1, centre - cells[0].left);
-  const heightPx = mapToPlane(frame, centre, 1).y - mapToPlane(frame, centre, 0).y;
-  const probes: Probe[] = [];
-  for (const { left, right, glyph, contrast } of cells) {
-    const addProbe = (plane: Plane, u: number, v: number, weight: number): void => {
-      const { x, y } = mapToPlane(frame, u, v);
-      probes.push({
-        plane,
-        u,
-        v,
-        weight: weight / Math.max(contrast, 2),
-        x,
-        y,
-        position: (u - centre) / halfSpan,
-      });
-    };
-    for (const segment of glyph.litSegments) {
-      if (segment % 3 === 0) {
-        const v = [0, 1, 0.5][segment / 3];
-        addProbe(strokes.horizontal, (left + right) / 2, v - 0.03, 1);
-        addProbe(strokes.horizontal, (left + right) / 2, v + 0.03, 1);
-      } else {
-        const u = segment < 3 ? right : left;
-        const isUpper = segment === 1 || segment === 5;
-        const flip = (v: number): number => (isUpper ? v : 1 - v);
-        addProbe(strokes.vertical, u - 0.025, flip(0.15), 0.5);
-        addProbe(strokes.vertical, u + 0.025, flip(0.15), 0.5);
-        addProbe(strokes.vertical, u, flip(0.38), 0.7);
-        addProbe(strokes.vertical, u, flip(0.06), 0.4);
-        addProbe(strokes.vertical, u, flip(-0.08), -0.5);
-      }
-    }
-  }
-  // top, bottom, tilt, taper, lean, lean gradient, shift
-  const displace = (p: number[], point: Point, position: number, v: number): Point => ({
-    x: point.x + ((p[4] + p[5] * position) * (1 - 2 * v) + p[6]) * heightPx,
-    y: point.y + (p[0] * (1 - v) + p[1] * v + (p[2] + p[3] * (1 - 2 * v)) * position) * heightPx,
-  });
-  const scoreParameters = (p: number[]): number => {
-    const [top, bottom, tilt, taper, lean, fan, shift] = p.map((value) => value * heightPx);
-    let score = -20 * (p[2] ** 2 + 3 * p[3] ** 2 + 5 * p[5] ** 2);
+  const halfLength = Math.max(1, centre - cells[0].left);
+  const digitHeightPx = mapToPlane(frame, centre, 1).y - mapToPlane(frame, centre, 0).y;
+  const createAnchor = (u: number, v: number): Anchor => {
+    const { x, y } = mapToPlane(frame, u, v);
+    return { x, y, position: (u - centre) / halfLength, v };
+  };
+  const probes = cells.flatMap((cell) => listProbes(strokes, cell, createAnchor));
+
+  const adjustment = optimizeAdjustment((candidate) => {
+    const { tilt, taper, convergence } = candidate;
+    let score = -TILT_PENALTY * tilt ** 2 - PERSPECTIVE_PENALTY * (taper ** 2 + convergence ** 2);
     for (let index = 0; index < probes.length; index++) {
-      const { plane, v, x, y, position, weight } = probes[index];
-      const side = 1 - 2 * v;
-      score +=
-        weight *
-        samplePixel(
-          plane,
-          x + (lean + fan * position) * side + shift,
-          y + top * (1 - v) + bottom * v + (tilt + taper * side) * position,
-        );
+      const probe = probes[index];
+      const { x, y } = displaceAnchor(probe, candidate, digitHeightPx);
+      score += probe.weight * samplePixel(probe.plane, x, y);
     }
     return score;
-  };
-  let parameters = [0, 0, 0, 0, 0, 0, 0];
-  let bestScore = scoreParameters(parameters);
-  for (const step of STEPS) {
-    for (let index = 0; index < parameters.length; index++) {
-      const start = parameters;
-      for (const change of [-step, step]) {
-        const candidate = start.map((value, i) =>
-          i === index ? value + change * (i > 2 ? 0.5 : 1) : value,
-        );
-        const score = scoreParameters(candidate);
-        if (score > bestScore) [parameters, bestScore] = [candidate, score];
-      }
-    }
-  }
-  const [leftPosition, rightPosition] = [-centre / halfSpan, (frame.length - centre) / halfSpan];
+  });
+
+  const moveCorner = (u: number, v: number): Point =>
+    displaceAnchor(createAnchor(u, v), adjustment, digitHeightPx);
   return createFrame({
-    topLeft: displace(parameters, frame.topLeft, leftPosition, 0),
-    topRight: displace(parameters, frame.topRight, rightPosition, 0),
-    bottomLeft: displace(parameters, frame.bottomLeft, leftPosition, 1),
-    bottomRight: displace(parameters, frame.bottomRight, rightPosition, 1),
+    topLeft: moveCorner(0, 0),
+    topRight: moveCorner(frame.length, 0),
+    bottomLeft: moveCorner(0, 1),
+    bottomRight: moveCorner(frame.length, 1),
   });
 };

@@ -1,79 +1,101 @@
-import { type Glyph, GLYPHS } from './glyphs';
-import type { RowProfiles } from './profiles';
+import { type Glyph, matchGlyph } from './glyphs';
+import { combineSegmentSamples, type Profile, readProfile, type RowProfiles } from './profiles';
 
 /** One digit position. `left` and `right` are the u of its vertical segments' centre lines. */
 export interface Cell {
   left: number;
   right: number;
   glyph: Glyph;
-  /** The contrast of its strongest segments, in 8-bit levels. */
+  /** The contrast of its lit segments, in 8-bit levels. */
   contrast: number;
-  /** The contrast of segments a to g, where 1 is fully lit. */
+  /** Segments a to g, from 0 (unlit) to 1 (lit). */
   segments: number[];
-  /** Strokes where no digit has any, where 1 is as strong as a lit segment. */
+  /** Strokes where no digit has any, on the scale of `segments`. */
   clutter: number;
+  /** Positive if a digit explains the strokes better than a blank does. */
   score: number;
 }
 
-export const LIT_THRESHOLD = 0.42;
+/** A cell is normalised by its own contrast, to follow uneven light, down to this of the row's. */
 const MIN_RELATIVE_CONTRAST = 0.45;
-const CELL_PENALTY = 0.35;
+/** How far the strongest segment may raise the lit level above the second strongest. */
+const MAX_LIT_LEVEL_RATIO = 1.1;
+/** The evidence that a digit needs to beat a blank. */
+const CELL_PENALTY = 0.45;
+const INTERIOR_WEIGHT = 0.8;
+/** The cell of a leading 1 is often narrow, with the sign or an annunciator in the unused part. */
+const INTERIOR_WEIGHT_OF_ONE = 0.4;
+const OVERSHOOT_WEIGHT = 0.6;
+/** A horizontal stroke that continues to the right shows that the cell ends on a left segment. */
+const CONTINUATION_WEIGHT = 0.5;
+const CONTINUATION_DISTANCES = [0.12, 0.22];
+/** Breaks ties towards the centre lines of the vertical strokes. */
+const CENTRING_WEIGHT = 0.02;
+const MAX_CENTRING_CONTRAST = 6;
 
-const averageSpan = (profile: Float32Array, left: number, width: number): number => {
-  const a = profile[(left + width * 0.3 + 0.5) | 0] ?? 0;
-  const b = profile[(left + width * 0.5 + 0.5) | 0] ?? 0;
-  const c = profile[(left + width * 0.7 + 0.5) | 0] ?? 0;
-  return (a + b + c + Math.min(a, b, c)) / 4;
+const measureHorizontalSegment = (profile: Profile, leftIndex: number, width: number): number =>
+  combineSegmentSamples(
+    readProfile(profile, Math.round(leftIndex + width * 0.3)),
+    readProfile(profile, Math.round(leftIndex + width * 0.5)),
+    readProfile(profile, Math.round(leftIndex + width * 0.7)),
+  );
+
+const measureContinuation = (profile: Profile, rightIndex: number, resolution: number): number =>
+  Math.min(
+    readProfile(profile, rightIndex + Math.round(CONTINUATION_DISTANCES[0] * resolution)),
+    readProfile(profile, rightIndex + Math.round(CONTINUATION_DISTANCES[1] * resolution)),
+  );
+
+/** Every digit lights at least two segments, so the two strongest give the lit level. */
+const estimateLitLevel = (contrasts: number[]): number => {
+  let strongest = 0;
+  let secondStrongest = 0;
+  for (let index = 0; index < contrasts.length; index++) {
+    const contrast = contrasts[index];
+    if (contrast > strongest) {
+      secondStrongest = strongest;
+      strongest = contrast;
+    } else if (contrast > secondStrongest) secondStrongest = contrast;
+  }
+  return Math.min(strongest, secondStrongest * MAX_LIT_LEVEL_RATIO);
 };
 
+/** Scores the hypothesis of a digit `width` samples wide whose right segments are at `rightIndex`. */
 export const measureCell = (
   profiles: RowProfiles,
   rightIndex: number,
   width: number,
   rowContrast: number,
 ): Cell => {
-  const { upper, lower, above, below, resolution } = profiles;
+  const { top, middle, bottom, upper, lower, resolution } = profiles;
   const leftIndex = rightIndex - width;
-  const contrasts = [
-    averageSpan(profiles.top, leftIndex, width),
-    upper[rightIndex],
-    lower[rightIndex],
-    averageSpan(profiles.bottom, leftIndex, width),
-    lower[leftIndex] ?? 0,
-    upper[leftIndex] ?? 0,
-    averageSpan(profiles.middle, leftIndex, width),
-  ];
-  let [first, second] = [0, 0];
-  for (let index = 0; index < 7; index++) {
-    const value = contrasts[index];
-    if (value > first) {
-      second = first;
-      first = value;
-    } else if (value > second) second = value;
-  }
-  const contrast = second;
-  const scale = Math.max(Math.min(first, second * 1.1), rowContrast * MIN_RELATIVE_CONTRAST);
-  const segments = contrasts.map((value) => (value < scale ? value / scale : 1));
+  const a = measureHorizontalSegment(top, leftIndex, width);
+  const b = upper[rightIndex];
+  const c = lower[rightIndex];
+  const d = measureHorizontalSegment(bottom, leftIndex, width);
+  const e = readProfile(lower, leftIndex);
+  const f = readProfile(upper, leftIndex);
+  const g = measureHorizontalSegment(middle, leftIndex, width);
+  const contrasts = [a, b, c, d, e, f, g];
 
-  let glyph = GLYPHS[0];
-  let glyphScore = -Infinity;
-  for (let glyphIndex = 0; glyphIndex < GLYPHS.length; glyphIndex++) {
-    const { litSegments, penalty } = GLYPHS[glyphIndex];
-    const count = litSegments.length;
-    let score = -penalty - count * LIT_THRESHOLD;
-    for (let index = 0; index < count; index++) score += segments[litSegments[index]];
-    if (score > glyphScore) {
-      glyph = GLYPHS[glyphIndex];
-      glyphScore = score;
-    }
-  }
+  const contrast = estimateLitLevel(contrasts);
+  const litLevel = Math.max(contrast, rowContrast * MIN_RELATIVE_CONTRAST);
+  const segments = contrasts.map((value) => (value < litLevel ? value / litLevel : 1));
+  const { glyph, score: glyphScore } = matchGlyph(segments);
 
-  const centre = (leftIndex + width / 2 + 0.5) | 0;
-  const interior = (upper[centre] ?? 0) + (lower[centre] ?? 0) + (profiles.between[centre] ?? 0);
-  const overshoot = above[rightIndex] + below[rightIndex];
-  const clutter = (interior * (glyph.text === '1' ? 0.4 : 0.8) + overshoot * 0.6) / scale;
-  const weight = Math.sqrt(Math.min(1, scale / rowContrast));
-  const sharpness = (contrasts[1] + contrasts[2] + contrasts[4] + contrasts[5]) / rowContrast;
+  const interior = readProfile(profiles.interior, Math.round(leftIndex + width / 2));
+  const continuation =
+    measureContinuation(top, rightIndex, resolution) +
+    measureContinuation(middle, rightIndex, resolution);
+  const clutter =
+    (interior * (glyph.digit === '1' ? INTERIOR_WEIGHT_OF_ONE : INTERIOR_WEIGHT) +
+      profiles.overshoot[rightIndex] * OVERSHOOT_WEIGHT +
+      continuation * CONTINUATION_WEIGHT) /
+    litLevel;
+
+  const faintnessDiscount = Math.sqrt(Math.min(1, litLevel / rowContrast));
+  const centring = CENTRING_WEIGHT * Math.min((b + c + e + f) / rowContrast, MAX_CENTRING_CONTRAST);
+  const score = (glyphScore - clutter) * faintnessDiscount + centring - CELL_PENALTY;
   return {
     left: leftIndex / resolution,
     right: rightIndex / resolution,
@@ -81,6 +103,6 @@ export const measureCell = (
     contrast,
     segments,
     clutter,
-    score: (glyphScore - clutter) * weight - CELL_PENALTY + 0.02 * Math.min(sharpness, 6),
+    score,
   };
 };

@@ -3,12 +3,18 @@ import type { Plane, RgbaImage } from './image';
 type ColorVector = [red: number, green: number, blue: number];
 
 const MAX_PIXEL_COUNT = 70_000;
+/** Enough for digits that fill a third of the frame. Averaging down to it removes noise. */
+const SUFFICIENT_SIDE_PX = 90;
 /** Larger blocks are subsampled, which bounds the cost of an image of any size. */
 const MAX_SAMPLES_PER_BLOCK_SIDE = 3;
 const COLOR_SAMPLE_COUNT = 1500;
 /** About one stroke width, as a fraction of the image's shorter side. */
 const COLOR_SAMPLE_DISTANCE = 0.08;
 const POWER_ITERATION_COUNT = 4;
+const GREY_AXIS: ColorVector = [1 / 3, 1 / 3, 1 / 3];
+/** Between red and green, so that it is not orthogonal to the hue of any common LED. */
+const INITIAL_CHROMA_AXIS: ColorVector = [0.5, -0.4, -0.1];
+const MID_GREY = 128;
 
 /** The colour of sample pixels relative to their left and right neighbours, where both agree. */
 const sampleStrokeColors = ({ width, height, data }: RgbaImage): ColorVector[] => {
@@ -22,7 +28,8 @@ const sampleStrokeColors = ({ width, height, data }: RgbaImage): ColorVector[] =
   };
   const colors: ColorVector[] = [];
   for (let y = 0; y < height; y += step) {
-    for (let x = distance + (y % 7); x < width - distance; x += step) {
+    // Rows are staggered, so that the grid cannot miss every vertical stroke.
+    for (let x = distance + ((y / step) % step); x < width - distance; x += step) {
       const index = (y * width + x) * 4;
       colors.push([measureContrast(index), measureContrast(index + 1), measureContrast(index + 2)]);
     }
@@ -30,13 +37,9 @@ const sampleStrokeColors = ({ width, height, data }: RgbaImage): ColorVector[] =
   return colors;
 };
 
-/**
- * The channel weights under which strokes have most contrast: the principal axis of their colours.
- * Luminance would hide a dim red digit behind a white reflection.
- */
-const findChannelWeights = (image: RgbaImage): ColorVector => {
-  const colors = sampleStrokeColors(image);
-  let weights: ColorVector = [1 / 3, 1 / 3, 1 / 3];
+/** The direction in which `colors` vary most, by power iteration from `initialWeights`. */
+const findPrincipalAxis = (colors: ColorVector[], initialWeights: ColorVector): ColorVector => {
+  let weights = initialWeights;
   for (let iteration = 0; iteration < POWER_ITERATION_COUNT; iteration++) {
     let [red, green, blue] = [0, 0, 0];
     for (const color of colors) {
@@ -51,11 +54,14 @@ const findChannelWeights = (image: RgbaImage): ColorVector => {
   return weights;
 };
 
-/** Converts to one channel in 8-bit levels, averaging blocks of pixels to downscale. */
-export const convertToGreyscale = (image: RgbaImage): Plane => {
+/** Mixes the channels into one, averaging blocks of pixels to downscale. */
+const mixChannels = (image: RgbaImage, weights: ColorVector, offset: number): Plane => {
   const { data } = image;
-  const [redWeight, greenWeight, blueWeight] = findChannelWeights(image);
-  const blockSize = Math.ceil(Math.sqrt((image.width * image.height) / MAX_PIXEL_COUNT));
+  const [redWeight, greenWeight, blueWeight] = weights;
+  const blockSize = Math.max(
+    Math.ceil(Math.sqrt((image.width * image.height) / MAX_PIXEL_COUNT)),
+    Math.floor(Math.min(image.width, image.height) / SUFFICIENT_SIDE_PX),
+  );
   const sampleStep = Math.ceil(blockSize / MAX_SAMPLES_PER_BLOCK_SIDE);
   const sampleCount = Math.ceil(blockSize / sampleStep) ** 2;
   const width = Math.floor(image.width / blockSize);
@@ -73,8 +79,24 @@ export const convertToGreyscale = (image: RgbaImage): Plane => {
             data[index] * redWeight + data[index + 1] * greenWeight + data[index + 2] * blueWeight;
         }
       }
-      values[y * width + x] = sum / sampleCount;
+      values[y * width + x] = offset + sum / sampleCount;
     }
   }
   return { width, height, values };
+};
+
+/**
+ * Converts to the mix of channels in which strokes have most contrast, in 8-bit levels.
+ * Luminance would hide a dim red digit behind a white reflection.
+ */
+export const convertToGreyscale = (image: RgbaImage): Plane =>
+  mixChannels(image, findPrincipalAxis(sampleStrokeColors(image), GREY_AXIS), 0);
+
+/** Like `convertToGreyscale`, but blind to brightness: a white or grey stroke has no contrast. */
+export const convertToChroma = (image: RgbaImage): Plane => {
+  const colors = sampleStrokeColors(image).map(([red, green, blue]): ColorVector => {
+    const grey = (red + green + blue) / 3;
+    return [red - grey, green - grey, blue - grey];
+  });
+  return mixChannels(image, findPrincipalAxis(colors, INITIAL_CHROMA_AXIS), MID_GREY);
 };

@@ -46,3 +46,12 @@ export const blurAlongAxis = (plane: Plane, axis: Axis, radius: number): Plane =
   }
   return { ...plane, values: blurred };
 };
+
+/** Whether the digits are lighter or darker than their background. */
+export const POLARITIES = ['light', 'dark'] as const;
+
+export type Polarity = (typeof POLARITIES)[number];
+
+/** Inverts a plane of dark digits, since every later stage looks for light ones. */
+export const normalizePolarity = (plane: Plane, polarity: Polarity): Plane =>
+  polarity === 'light' ? plane : { ...plane, values: plane.values.map((value) => 255 - value) };

@@ -2,30 +2,86 @@ import type { Plane } from './image';
 import { mapToPlane, type RowFrame } from './rowFrame';
 import type { StrokeMaps } from './strokes';
 
-/** Stroke contrast along a row of digits, at the heights where segments are and are not. */
+/** One value for each u along a row of digits. */
+export type Profile = Float32Array;
+
+/** Stroke contrast along a row, at the heights where digits have segments and where they do not. */
 export interface RowProfiles {
   /** Samples per digit height. */
   resolution: number;
-  top: Float32Array;
-  middle: Float32Array;
-  bottom: Float32Array;
-  upper: Float32Array;
-  lower: Float32Array;
-  /** Horizontal strokes halfway between the horizontal segments. */
-  between: Float32Array;
-  /** Vertical strokes just above and below the row. */
-  above: Float32Array;
-  below: Float32Array;
+  /** Horizontal strokes: segments a, g and d. */
+  top: Profile;
+  middle: Profile;
+  bottom: Profile;
+  /** Vertical strokes: segments f and b, then e and c. */
+  upper: Profile;
+  lower: Profile;
+  /** Strokes of either direction that would be inside the loops of an 8 centred here. */
+  interior: Profile;
+  /** Vertical strokes that continue beyond the row, as the side of a bezel does. */
+  overshoot: Profile;
 }
 
-const sampleLine = (plane: Plane, frame: RowFrame, v: number, resolution: number): Float32Array => {
+/** How far a horizontal segment may lie from its nominal v. */
+const HORIZONTAL_TOLERANCE = 0.02;
+/** From a top or bottom segment to the background inside the digit. */
+const LOOP_OFFSET = 0.2;
+/** How much of the one-sided contrast counts, where it exceeds the two-sided one. */
+const ONE_SIDED_WEIGHT = 0.7;
+/** Half the length of a line that is too long to be a segment. */
+const LONG_LINE_RADIUS = 0.65;
+const VERTICAL_SAMPLE_SPACING = 0.1;
+const OVERSHOOT_DISTANCE = 0.18;
+/** A bezel is upright, so it passes the slanted row at another u above than below. */
+const OVERSHOOT_TOLERANCE = 0.14;
+const CROSSING_LINE_WEIGHT = 2;
+
+/** The value at `index`, or 0 beyond the ends. */
+export const readProfile = (profile: Profile, index: number): number =>
+  index >= 0 && index < profile.length ? profile[index] : 0;
+
+/** The mean of three samples, biased to the lowest: a segment is lit along its whole length. */
+export const combineSegmentSamples = (a: number, b: number, c: number): number =>
+  (a + b + c + Math.min(a, b, c)) / 4;
+
+/** The sliding minimum or maximum over ±`radius` samples. The window triples with each pass. */
+export const filterExtreme = (
+  profile: Profile,
+  radius: number,
+  selectExtreme: typeof Math.min,
+): Profile => {
+  const last = profile.length - 1;
+  let filtered = profile;
+  for (let coveredRadius = 0; coveredRadius < radius;) {
+    const step = Math.min(2 * coveredRadius + 1, radius - coveredRadius);
+    const source = filtered;
+    filtered = new Float32Array(last + 1);
+    for (let i = 0; i <= last; i++) {
+      const before = source[i > step ? i - step : 0];
+      const after = source[i + step < last ? i + step : last];
+      filtered[i] = selectExtreme(before, source[i], after);
+    }
+    coveredRadius += step;
+  }
+  return filtered;
+};
+
+/** Subtracts the morphological opening, which holds bezel edges, rules and bar graphs. */
+const removeLongLines = (profile: Profile, resolution: number): Profile => {
+  const radius = Math.round(LONG_LINE_RADIUS * resolution);
+  const opening = filterExtreme(filterExtreme(profile, radius, Math.min), radius, Math.max);
+  return profile.map((value, index) => value - opening[index]);
+};
+
+const sampleLine = (plane: Plane, frame: RowFrame, v: number, resolution: number): Profile => {
   const { width, height, values } = plane;
-  const samples = new Float32Array(Math.ceil(frame.length * resolution));
+  const sampleCount = Math.ceil(frame.length * resolution);
+  const samples = new Float32Array(sampleCount);
   const start = mapToPlane(frame, 0, v);
   const next = mapToPlane(frame, 1 / resolution, v);
   const [stepX, stepY] = [next.x - start.x, next.y - start.y];
   let [x, y] = [start.x + 0.5, start.y + 0.5];
-  for (let index = 0, count = samples.length; index < count; index++, x += stepX, y += stepY) {
+  for (let index = 0; index < sampleCount; index++, x += stepX, y += stepY) {
     if (x >= 0 && y >= 0 && x < width && y < height) {
       samples[index] = values[(y | 0) * width + (x | 0)];
     }
@@ -34,31 +90,64 @@ const sampleLine = (plane: Plane, frame: RowFrame, v: number, resolution: number
 };
 
 export const sampleProfiles = (
-  { vertical, horizontal }: StrokeMaps,
+  strokes: StrokeMaps,
   frame: RowFrame,
   resolution: number,
 ): RowProfiles => {
-  const sampleMaximum = (v0: number, v1: number): Float32Array => {
-    const other = sampleLine(horizontal, frame, v1, resolution);
-    return sampleLine(horizontal, frame, v0, resolution).map((value, index) =>
-      Math.max(value, other[index]),
+  const sampleAt = (plane: Plane, v: number): Profile => sampleLine(plane, frame, v, resolution);
+
+  const sampleStrongerLine = (v0: number, v1: number): Profile => {
+    const other = sampleAt(strokes.horizontal, v1);
+    return sampleAt(strokes.horizontal, v0).map((value, i) => Math.max(value, other[i]));
+  };
+
+  const sampleHorizontalSegments = (v: number): Profile =>
+    removeLongLines(
+      sampleStrongerLine(v - HORIZONTAL_TOLERANCE, v + HORIZONTAL_TOLERANCE),
+      resolution,
+    );
+
+  // The shadow of the bezel can hide the outer side of a top or bottom segment.
+  const sampleOuterSegments = (v: number, loopV: number): Profile => {
+    const loop = sampleAt(strokes.rowBlurred, loopV);
+    const steps = sampleAt(strokes.rowBlurred, v).map((value, i) =>
+      loop[i] === 0 ? 0 : Math.max(0, value - loop[i]),
+    );
+    const oneSided = removeLongLines(steps, resolution);
+    return sampleHorizontalSegments(v).map(
+      (twoSided, i) => twoSided + Math.max(0, oneSided[i] - twoSided) * ONE_SIDED_WEIGHT,
     );
   };
-  const sampleVertical = (centre: number): Float32Array => {
-    const [a, b, c] = [-0.1, 0, 0.1].map((v) =>
-      sampleLine(vertical, frame, centre + v, resolution),
+
+  const sampleVerticalSegments = (v: number): Profile => {
+    const before = sampleAt(strokes.vertical, v - VERTICAL_SAMPLE_SPACING);
+    const after = sampleAt(strokes.vertical, v + VERTICAL_SAMPLE_SPACING);
+    return sampleAt(strokes.vertical, v).map((value, i) =>
+      combineSegmentSamples(before[i], value, after[i]),
     );
-    return a.map((value, i) => (value + b[i] + c[i] + Math.min(value, b[i], c[i])) / 4);
   };
+
+  const sampleOvershoot = (): Profile => {
+    const above = sampleAt(strokes.vertical, -OVERSHOOT_DISTANCE);
+    const below = sampleAt(strokes.vertical, 1 + OVERSHOOT_DISTANCE);
+    const radius = Math.round(OVERSHOOT_TOLERANCE * resolution);
+    const nearAbove = filterExtreme(above, radius, Math.max);
+    const nearBelow = filterExtreme(below, radius, Math.max);
+    return above.map(
+      (value, i) => value + below[i] + CROSSING_LINE_WEIGHT * Math.min(nearAbove[i], nearBelow[i]),
+    );
+  };
+
+  const upper = sampleVerticalSegments(0.26);
+  const lower = sampleVerticalSegments(0.74);
   return {
     resolution,
-    top: sampleMaximum(-0.02, 0.02),
-    middle: sampleMaximum(0.47, 0.52),
-    bottom: sampleMaximum(0.98, 1.02),
-    upper: sampleVertical(0.26),
-    lower: sampleVertical(0.74),
-    between: sampleMaximum(0.25, 0.75),
-    above: sampleLine(vertical, frame, -0.18, resolution),
-    below: sampleLine(vertical, frame, 1.18, resolution),
+    top: sampleOuterSegments(0, LOOP_OFFSET),
+    middle: sampleHorizontalSegments(0.495),
+    bottom: sampleOuterSegments(1, 1 - LOOP_OFFSET),
+    upper,
+    lower,
+    interior: sampleStrongerLine(0.25, 0.75).map((value, i) => value + upper[i] + lower[i]),
+    overshoot: sampleOvershoot(),
   };
 };

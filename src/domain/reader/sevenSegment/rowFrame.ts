@@ -19,7 +19,7 @@ export interface RowFrame {
   length: number;
 }
 
-export interface RowRegion {
+interface Rectangle {
   left: number;
   right: number;
   top: number;
@@ -51,7 +51,8 @@ export const mapCorners = (frame: RowFrame, mapPoint: (point: Point) => Point): 
     bottomRight: mapPoint(frame.bottomRight),
   });
 
-export const cropFrame = (frame: RowFrame, { left, right, top, bottom }: RowRegion): RowFrame =>
+/** The frame of a rectangle given in the row coordinates of `frame`. */
+export const cropFrame = (frame: RowFrame, { left, right, top, bottom }: Rectangle): RowFrame =>
   createFrame({
     topLeft: mapToPlane(frame, left, top),
     topRight: mapToPlane(frame, right, top),
@@ -59,7 +60,7 @@ export const cropFrame = (frame: RowFrame, { left, right, top, bottom }: RowRegi
     bottomRight: mapToPlane(frame, right, bottom),
   });
 
-export const createUprightFrame = ({ left, right, top, bottom }: RowRegion): RowFrame =>
+export const createUprightFrame = ({ left, right, top, bottom }: Rectangle): RowFrame =>
   createFrame({
     topLeft: { x: left, y: top },
     topRight: { x: right, y: top },
@@ -73,9 +74,16 @@ export const samplePixel = ({ width, height, values }: Plane, x: number, y: numb
     ? 0
     : values[((y + 0.5) | 0) * width + ((x + 0.5) | 0)];
 
+/** The pixel nearest to the row coordinates (u, v), or 0 outside the plane. */
+export const sampleFrame = (plane: Plane, frame: RowFrame, u: number, v: number): number => {
+  const { x, y } = mapToPlane(frame, u, v);
+  return samplePixel(plane, x, y);
+};
+
 /** Resamples the inside of `frame` into an upright plane, repeating the edge pixels beyond it. */
 export const warpPlane = (plane: Plane, frame: RowFrame, width: number, height: number): Plane => {
   const { values: source, width: stride } = plane;
+  // Just inside the last pixel, so that interpolation has a neighbour to the right and below.
   const maxX = plane.width - 1.001;
   const maxY = plane.height - 1.001;
   const values = new Float32Array(width * height);

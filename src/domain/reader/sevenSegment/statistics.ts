@@ -1,8 +1,7 @@
-export const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
-
 export const computeSum = (values: number[]): number =>
   values.reduce((sum, value) => sum + value, 0);
+
+export const computeMean = (values: number[]): number => computeSum(values) / values.length;
 
 export const computeQuantile = (values: ArrayLike<number>, fraction: number): number =>
   Float32Array.from(values).sort()[Math.round((values.length - 1) * fraction)];

@@ -1,0 +1,151 @@
+import type { Cell } from './cells';
+import { listSpacings } from './digitRow';
+import { readProfile } from './profiles';
+import type { StripReading } from './readStrip';
+import { computeMean, computeMedian, createRange } from './statistics';
+
+// Levels are on the scale of `Cell.segments`, and contrasts in 8-bit levels.
+
+const MIN_DISPLAY_CONTRAST = 8;
+const MIN_DISPLAY_SCORE = 0.7;
+/** Print, texture and noise light some segments of a cell, but never cleanly. */
+const MIN_DISPLAY_QUALITY = 0.22;
+/** Any pattern of upright lines reads as ones, so those have to be cleaner. */
+const MIN_DISPLAY_QUALITY_OF_ONES = 0.55;
+
+const MIN_CONTRAST = 14;
+const MIN_DIGIT_HEIGHT_PX = 15;
+const MIN_QUALITY = 0.48;
+const MIN_SEGMENT_MARGIN = 0.42;
+const MAX_CLUTTER = 0.45;
+/** The side of a bezel resembles a 1 at either end of the row. */
+const MAX_CLUTTER_OF_OUTER_ONE = 0.18;
+const MIN_CONTRAST_RATIO = 0.5;
+const MAX_GHOST_LEVEL = 0.3;
+const MAX_PITCH_DEVIATION = 0.15;
+const MIN_POINT_LEVEL = 0.42;
+const MAX_ABSENT_POINT_LEVEL = 0.09;
+const MAX_SECOND_POINT_RATIO = 0.3;
+const MIN_MINUS_LEVEL = 0.62;
+const MAX_ABSENT_MINUS_LEVEL = 0.18;
+/** Vertical strokes beside the row may be a missed digit. Units make them common on the right. */
+const MAX_LEFT_STROKE_LEVEL = 0.25;
+const MAX_RIGHT_STROKE_LEVEL = 0.55;
+const NEIGHBOUR_CLEARANCE = 0.17;
+/** The background needed beyond a stroke to measure it. */
+const EDGE_CLEARANCE = 0.06;
+
+/** How far the weakest lit segment of a cell is above its strongest unlit one. */
+const measureSegmentMargin = ({ segments, glyph }: Cell): number => {
+  const litLevels = glyph.litSegments.map((index) => segments[index]);
+  const unlitLevels = segments.filter((_, index) => !glyph.litSegments.includes(index));
+  return Math.min(...litLevels) - Math.max(0, ...unlitLevels);
+};
+
+const measureQuality = (cells: Cell[]): number =>
+  computeMean(cells.map((cell) => measureSegmentMargin(cell) - cell.clutter));
+
+const showsOnly = (digit: string, cells: Cell[]): boolean =>
+  cells.every(({ glyph }) => glyph.digit === digit);
+
+/** Whether the best fit in an image is a display at all. */
+export const isDisplay = ({ strip, cells }: StripReading): boolean =>
+  strip.row.contrast >= MIN_DISPLAY_CONTRAST &&
+  strip.row.score >= MIN_DISPLAY_SCORE &&
+  measureQuality(cells) >=
+    (showsOnly('1', cells) ? MIN_DISPLAY_QUALITY_OF_ONES : MIN_DISPLAY_QUALITY);
+
+const isLegible = ({ strip, cells, ghostLevel }: StripReading): boolean => {
+  const contrasts = cells.map(({ contrast }) => contrast);
+  return (
+    strip.row.contrast >= MIN_CONTRAST &&
+    strip.location.digitHeightPx >= MIN_DIGIT_HEIGHT_PX &&
+    Math.min(...contrasts) >= Math.max(...contrasts) * MIN_CONTRAST_RATIO &&
+    ghostLevel <= MAX_GHOST_LEVEL
+  );
+};
+
+/** Only ones may be a pattern of lines, and only eights a segment test or a display that is off. */
+const hasClearDigits = ({ cells }: StripReading): boolean =>
+  !showsOnly('1', cells) &&
+  !showsOnly('8', cells) &&
+  measureQuality(cells) >= MIN_QUALITY &&
+  cells.every(
+    (cell) => measureSegmentMargin(cell) >= MIN_SEGMENT_MARGIN && cell.clutter <= MAX_CLUTTER,
+  ) &&
+  [cells[0], cells[cells.length - 1]].every(
+    ({ glyph, clutter }) => glyph.digit !== '1' || clutter <= MAX_CLUTTER_OF_OUTER_ONE,
+  );
+
+const hasRegularPitch = ({ cells, fullSizeCount, pointIndex }: StripReading): boolean => {
+  const spacings = listSpacings(cells.slice(0, fullSizeCount)).filter(
+    (_, index) => index + 1 !== pointIndex,
+  );
+  const pitch = computeMedian(spacings);
+  return spacings.every((spacing) => Math.abs(spacing / pitch - 1) <= MAX_PITCH_DEVIATION);
+};
+
+const hasClearDecimalPoint = ({
+  cells,
+  fullSizeCount,
+  pointLevels,
+  pointIndex,
+}: StripReading): boolean => {
+  // Small digits are a fraction. Without a point before them, the order of magnitude is unknown.
+  if (cells.length > fullSizeCount && pointIndex !== fullSizeCount) return false;
+  const strongestOtherLevel = Math.max(
+    0,
+    ...pointLevels.filter((_, index) => index !== pointIndex),
+  );
+  if (pointIndex === null) return strongestOtherLevel <= MAX_ABSENT_POINT_LEVEL;
+  const level = pointLevels[pointIndex];
+  return (
+    pointIndex > 0 &&
+    level >= MIN_POINT_LEVEL &&
+    strongestOtherLevel <= level * MAX_SECOND_POINT_RATIO
+  );
+};
+
+const hasClearSign = ({ isNegative, minusLevel }: StripReading): boolean =>
+  isNegative ? minusLevel >= MIN_MINUS_LEVEL : minusLevel <= MAX_ABSENT_MINUS_LEVEL;
+
+const hasBlankNeighbours = ({ strip, cells, ghostLevel }: StripReading): boolean => {
+  const { upper, lower, overshoot, resolution } = strip.profiles;
+  const measureStrokes = (minU: number, maxU: number): number => {
+    const contrasts = createRange(Math.round(minU * resolution), maxU * resolution, 1).map(
+      (i) => Math.max(readProfile(upper, i), readProfile(lower, i)) - readProfile(overshoot, i),
+    );
+    return Math.max(0, ...contrasts) / strip.row.contrast - ghostLevel;
+  };
+  const { left } = cells[0];
+  const { right } = cells[cells.length - 1];
+  const reach = 2 * strip.row.digitWidth;
+  return (
+    measureStrokes(left - reach, left - NEIGHBOUR_CLEARANCE) <= MAX_LEFT_STROKE_LEVEL &&
+    measureStrokes(right + NEIGHBOUR_CLEARANCE, right + reach) <= MAX_RIGHT_STROKE_LEVEL
+  );
+};
+
+/** The edge of the image turns an 8 into a 3 or a 6, and a 7 into a 1. */
+const isInsideImage = ({ strip, cells }: StripReading): boolean => {
+  const [first] = cells;
+  const left = first.glyph.digit === '1' ? (first.left + first.right) / 2 : first.left;
+  const { right } = cells[cells.length - 1];
+  return [left - EDGE_CLEARANCE, right + EDGE_CLEARANCE].every(
+    (u) => strip.isInsideImage(u, 0) && strip.isInsideImage(u, 1),
+  );
+};
+
+const CHECKS = [
+  isLegible,
+  hasClearDigits,
+  hasRegularPitch,
+  hasClearDecimalPoint,
+  hasClearSign,
+  hasBlankNeighbours,
+  isInsideImage,
+];
+
+/** Whether every decision behind the text was made by a clear margin. */
+export const isUnambiguous = (reading: StripReading): boolean =>
+  CHECKS.every((check) => check(reading));
