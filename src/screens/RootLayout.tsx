@@ -51,6 +51,8 @@ export const RootLayout = () => {
         <Stack
           screenOptions={{
             headerShown: false,
+            // From iOS 26 the default takes over horizontal drags on sliders, scales and frames.
+            fullScreenGestureEnabled: false,
             contentStyle: { backgroundColor: colors.background },
           }}
           screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}

@@ -43,8 +43,6 @@ const SUNLIGHT_COLORS: ThemeColors = {
 
 export const THEMES = { dark: DARK_COLORS, sunlight: SUNLIGHT_COLORS };
 
-export type ThemeName = keyof typeof THEMES;
-
 /** React Native selects a custom font's weight by family name. */
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',

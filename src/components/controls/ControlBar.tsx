@@ -20,7 +20,7 @@ export interface ToolControls {
   right?: SideControl;
 }
 
-export const SideButton = ({ icon, label, onPress, isDisabled = false, isActive }: SideControl) => (
+const SideButton = ({ icon, label, onPress, isDisabled = false, isActive }: SideControl) => (
   <Pressable
     role="button"
     aria-label={label}

@@ -2,7 +2,7 @@ import { InputError } from '@/domain/errors';
 import { foldForSearch } from '@/domain/text/fold';
 import { countCharacters } from '@/domain/text/length';
 
-export const MAX_POINTS_PER_JOB = 500;
+const MAX_POINTS_PER_JOB = 500;
 
 const BULLET_PATTERN = /^[-–•*·] /;
 const LIST_NUMBER_PATTERN = /^(\d+)[.)] /;
