@@ -10,13 +10,13 @@ import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { Screen } from '@/components/layout/Screen';
 import type { LogFilter } from '@/domain/measurements/logFilter';
-import { formatNounCount } from '@/domain/text/count';
 import {
   DEFAULT_REPORT_TITLE,
   MAX_REPORT_AUTHOR_LENGTH,
   MAX_REPORT_TITLE_LENGTH,
 } from '@/domain/report/report';
 import { describeScope } from '@/domain/report/scope';
+import { formatNounCount } from '@/domain/text/count';
 import { useAction } from '@/hooks/useAction';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
 import { useServices } from '@/hooks/useServices';

@@ -4,8 +4,8 @@ import { StateMessage } from '@/components/feedback/StateMessage';
 import { navigateBack } from '@/components/layout/ScreenHeader';
 import { ExportSheet } from '@/components/log/ExportSheet';
 import type { LogFilter } from '@/domain/measurements/logFilter';
-import { formatNounCount } from '@/domain/text/count';
 import { MAX_REPORT_ENTRY_COUNT } from '@/domain/report/report';
+import { formatNounCount } from '@/domain/text/count';
 
 interface ReportRefusalProps {
   filter: LogFilter;

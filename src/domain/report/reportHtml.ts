@@ -7,12 +7,6 @@ import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { DisplayPreferences } from '@/domain/preferences';
 
-import {
-  renderAccuracyNotice,
-  renderFlags,
-  renderPhotos,
-  renderTraceability,
-} from './supportingSections';
 import { type Html, markup, trustMarkup } from './html';
 import { formatDateTime, formatPeriod } from './notation';
 import { buildOutline, type Outline, type PointGroup, type ReadingGroup } from './outline';
@@ -22,6 +16,12 @@ import { DEFAULT_REPORT_TITLE, type ReportContent, type ReportOptions } from './
 import { describeScope } from './scope';
 import { buildStyleSheet } from './styles';
 import { renderStatus, renderSummary } from './summary';
+import {
+  renderAccuracyNotice,
+  renderFlags,
+  renderPhotos,
+  renderTraceability,
+} from './supportingSections';
 import { drawTrendChart } from './trendChart';
 
 /** A group of up to this many readings stays on one page. */
