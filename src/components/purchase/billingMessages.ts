@@ -1,7 +1,7 @@
 import type { BillingFailureReason } from '@/services/billing';
 import type { BillingRequest } from '@/stores/purchase.store';
 
-export interface BillingMessage {
+interface BillingMessage {
   tone: 'info' | 'warning' | 'danger';
   title: string;
   message: string;

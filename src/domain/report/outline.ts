@@ -22,7 +22,7 @@ export interface PointGroup extends ReadingGroup, ReportPoint {
   status: PointStatus;
 }
 
-export interface CalibrationUse {
+interface CalibrationUse {
   /** "C1" */
   label: string;
   calibration: Calibration;

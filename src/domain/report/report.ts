@@ -5,7 +5,7 @@ import type { DisplayPreferences } from '@/domain/preferences';
 
 import type { PaperSize } from './paper';
 
-/** About 30 pages. A longer document is slow to render on a phone, and CSV serves it better. */
+/** The whole document is laid out in memory. CSV serves a longer list better. */
 export const MAX_REPORT_ENTRY_COUNT = 500;
 export const MAX_REPORT_TITLE_LENGTH = 80;
 export const MAX_REPORT_AUTHOR_LENGTH = 80;
