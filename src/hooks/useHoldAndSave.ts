@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { MeasurementDraft } from '@/domain/measurements/measurement';
 
-import { useActivePoint } from './useActivePoint';
+import { usePointChange } from './usePointChange';
 import { useSaveMeasurement } from './useSaveMeasurement';
 import { useServices } from './useServices';
 
@@ -21,7 +21,6 @@ export interface HoldAndSave<Reading> {
 interface HeldReading<Reading> {
   reading: Reading;
   heldAt: string;
-  pointId: string | null;
 }
 
 /**
@@ -34,16 +33,14 @@ export const useHoldAndSave = <Reading>(
 ): HoldAndSave<Reading> => {
   const { haptics } = useServices().system;
   const saveDraft = useSaveMeasurement();
-  const pointId = useActivePoint()?.id ?? null;
   const [held, setHeld] = useState<HeldReading<Reading> | null>(null);
-
-  // A reading held at one point must not be saved to the next.
-  if (held !== null && held.pointId !== null && held.pointId !== pointId) setHeld(null);
 
   const reading = held?.reading ?? liveReading;
   const release = (): void => setHeld(null);
   const hold = (readingToHold: Reading): void =>
-    setHeld({ reading: readingToHold, heldAt: new Date().toISOString(), pointId });
+    setHeld({ reading: readingToHold, heldAt: new Date().toISOString() });
+
+  usePointChange(release);
 
   const toggleHold = (): void => {
     haptics.playTick();

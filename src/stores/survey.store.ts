@@ -4,7 +4,7 @@ import type { RawLight } from '@/domain/light/illuminance';
 
 interface SurveyStore {
   spots: RawLight[];
-  /** The point that was active when the last spot was added. */
+  /** The point that was active when the last spot was added, else the first one chosen since. */
   pointId: string | null;
 }
 

@@ -263,6 +263,19 @@ describe('saving', () => {
     expect(getButton('Save')).toBeEnabled();
   });
 
+  it('keeps the note through Undo', async () => {
+    const app = await openVibration();
+    await record();
+    await press('Note');
+    fireEvent.changeText(screen.getByPlaceholderText(/Where, what/), 'Warm bearing');
+    await press('Save note');
+    await press('Save');
+    await press('Undo');
+    await advanceTime(1000);
+    await press('Save');
+    expect(await app.listMeasurements()).toMatchObject([{ note: 'Warm bearing' }]);
+  });
+
   it('keeps the result for a retry when it fails', async () => {
     const app = await openVibration();
     await record();
@@ -341,6 +354,19 @@ describe('at a point of a route', () => {
     await record();
     await act(() => setActivePoint(services, 'second'));
     expect(getButton('Record')).toBeVisible();
+  });
+
+  it("prefers the point's baseline to one that was chosen before the point", async () => {
+    const other = buildBaseline({ id: 'other', name: 'Fan 2' });
+    const point = buildPoint({ tool: 'vibration', baselineId: BASELINE.id });
+    const app = await openVibration({ baselines: [BASELINE, other], points: [point] });
+    await act(() => setActivePoint(app.services, null));
+    await press('Compare');
+    await press(/Fan 2/, 'radio');
+    await act(() => setActivePoint(app.services, point.id));
+    await record();
+    await press('Save');
+    expect(await app.listMeasurements()).toMatchObject([{ baselineId: BASELINE.id }]);
   });
 
   it('attaches a new baseline to a point without one', async () => {

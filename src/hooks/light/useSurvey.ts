@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { createSurveyDraft } from '@/domain/light/drafts';
 import { calibrateLux, type RawLight } from '@/domain/light/illuminance';
 import { summarizeSurvey, type SurveySummary } from '@/domain/light/survey';
@@ -25,6 +27,11 @@ export const useSurvey = (): Survey => {
   const saveDraft = useSaveMeasurement();
   const pointId = useActivePoint()?.id ?? null;
   const stored = useSurveyStore();
+
+  // `usePointChange` does not serve here: the point can also change while the screen is closed.
+  useEffect(() => {
+    if (stored.pointId === null && pointId !== null) useSurveyStore.setState({ pointId });
+  }, [stored.pointId, pointId]);
 
   const isFromOtherPoint =
     pointId !== null && stored.pointId !== null && stored.pointId !== pointId;

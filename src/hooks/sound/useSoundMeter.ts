@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 
 import { createSoundMeter, type SoundMeter, type SoundMeterState } from '@/domain/sound/meter';
 import type { SoundSnapshot } from '@/domain/sound/result';
-import { useActivePoint } from '@/hooks/useActivePoint';
 import { type SampleProcessor, type Subscribe, useLiveReading } from '@/hooks/useLiveReading';
+import { usePointChange } from '@/hooks/usePointChange';
 import { useServices } from '@/hooks/useServices';
 import type { PcmBuffer } from '@/services/microphone';
 
@@ -14,7 +14,6 @@ interface Run {
   meter: SoundMeter;
   /** Null measures until the next restart. */
   durationS: number | null;
-  pointId: string | null;
   completed: SoundSnapshot | null;
 }
 
@@ -29,16 +28,15 @@ export interface SoundMeterControl {
   stop: () => void;
 }
 
-const createRun = (durationS: number | null, pointId: string | null): Run => ({
+const createRun = (durationS: number | null): Run => ({
   meter: createSoundMeter(durationS),
   durationS,
-  pointId,
   completed: null,
 });
 
 const completeRun = (run: Run): Run => {
   const reading = run.meter.getLatestReading();
-  if (reading === null) return createRun(null, run.pointId);
+  if (reading === null) return createRun(null);
   return { ...run, completed: { reading, completedAt: new Date().toISOString() } };
 };
 
@@ -68,14 +66,10 @@ const createStreamProcessor = (
  */
 export const useSoundMeter = (hasPermission: boolean): SoundMeterControl => {
   const { microphone, system } = useServices();
-  const pointId = useActivePoint()?.id ?? null;
-  const [run, setRun] = useState(() => createRun(null, pointId));
+  const [run, setRun] = useState(() => createRun(null));
   const { meter, durationS, completed } = run;
 
-  // What was measured at one point must not be saved to the next.
-  if (run.pointId !== pointId) {
-    setRun(run.pointId === null ? { ...run, pointId } : createRun(null, pointId));
-  }
+  usePointChange(() => setRun(createRun(null)));
 
   const subscribe = useCallback<Subscribe<MicrophoneEvent>>(
     (listener) => microphone.subscribe({ onBuffer: listener, onBusy: () => listener('busy') }),
@@ -92,11 +86,12 @@ export const useSoundMeter = (hasPermission: boolean): SoundMeterControl => {
   const live = useLiveReading(hasPermission && !completed ? subscribe : null, createProcessor);
 
   const commands = {
-    restart: (newDurationS?: number) => setRun(createRun(newDurationS ?? null, pointId)),
+    restart: (newDurationS?: number) => setRun(createRun(newDurationS ?? null)),
     stop: () => setRun(completeRun),
   };
-  if (completed)
+  if (completed) {
     return { ...commands, status: 'complete', snapshot: completed, timerProgress: null };
+  }
 
   const inactiveStatus = live.status === 'notResponding' ? 'notResponding' : 'starting';
   const state = live.status === 'live' ? live.reading : null;

@@ -85,9 +85,9 @@ export const useVibrationRecording = (windowS: number): VibrationRecording => {
       setTimer({ phase, elapsedS: (performance.now() - startMs) / 1000 }),
     );
     const timeout = setTimeout(() => {
- recorder?.stop();
- setPhase(getNextPhase(phase, windowS));
-}, 1000 * phaseDurationS);
+      recorder?.stop();
+      setPhase(getNextPhase(phase, windowS));
+    }, 1000 * phaseDurationS);
     return () => {
       unsubscribe();
       clearTimeout(timeout);

@@ -5,6 +5,7 @@ import type { VibrationAnalysis } from '@/domain/vibration/analysis';
 import type { Baseline } from '@/domain/vibration/baseline';
 import { createVibrationDraft } from '@/domain/vibration/draft';
 import { useActivePoint } from '@/hooks/useActivePoint';
+import { usePointChange } from '@/hooks/usePointChange';
 import type { QueryState } from '@/hooks/useQuery';
 import { useSaveMeasurement } from '@/hooks/useSaveMeasurement';
 import { useServices } from '@/hooks/useServices';
@@ -17,6 +18,12 @@ import { type RecordingState, useVibrationRecording } from './useVibrationRecord
 interface StoredRecording {
   id: string;
   analysis: VibrationAnalysis;
+}
+
+interface BaselineChoice {
+  baselineId: string | null;
+  /** The point that was active when the user chose. */
+  pointId: string | undefined;
 }
 
 export interface VibrationSession {
@@ -46,31 +53,26 @@ export const useVibrationSession = (windowS: number): VibrationSession => {
   const saveDraft = useSaveMeasurement();
   const activePoint = useActivePoint();
   const { state, start, reset } = useVibrationRecording(windowS);
-  const [choice, setChoice] = useState<{ baselineId: string | null } | null>(null);
+  const [choice, setChoice] = useState<BaselineChoice | null>(null);
   const [note, setNote] = useState('');
   const [newBaseline, setNewBaseline] = useState<StoredRecording | null>(null);
   const [entry, setEntry] = useState<(StoredRecording & { baselineId?: string }) | null>(null);
 
-  // What was recorded at one point must not be saved to the next.
-  const pointId = activePoint?.id ?? null;
-  const [previousPointId, setPreviousPointId] = useState(pointId);
-  if (pointId !== previousPointId) {
-    setPreviousPointId(pointId);
-    if (activePoint?.baselineId) setChoice(null);
-    if (previousPointId !== null && pointId !== null) {
-      reset();
-      setChoice(null);
-      setNote('');
-    }
-  }
+  usePointChange(() => {
+    reset();
+    setChoice(null);
+    setNote('');
+  });
 
   const point = activePoint?.tool === 'vibration' ? activePoint : null;
   const pointWithoutBaseline = point?.baselineId === null ? point : null;
   const analysis = state.status === 'finished' ? state.analysis : null;
   const isBaseline = newBaseline !== null && newBaseline.analysis === analysis;
 
+  // A point's own baseline replaces a choice that was made before the point was chosen.
+  const isChoiceReplaced = Boolean(point?.baselineId) && choice?.pointId !== point?.id;
+  const selectedId = (isChoiceReplaced ? point : (choice ?? point))?.baselineId ?? null;
   // A recording is not compared with the baseline that was made from it.
-  const selectedId = (choice ?? point)?.baselineId ?? null;
   const baselineQuery = useBaseline(
     isBaseline && selectedId === newBaseline.id ? null : selectedId,
   );
@@ -97,7 +99,11 @@ export const useVibrationSession = (windowS: number): VibrationSession => {
       takenAt: state.startedAt,
       note,
     };
-    const result = await saveDraft(draft, { onUndo: () => setEntry(null) });
+    const onUndo = (): void => {
+      setEntry(null);
+      setNote(note);
+    };
+    const result = await saveDraft(draft, { onUndo });
     if (result.status !== 'saved') return;
     setEntry({ id: result.measurement.id, analysis: state.analysis, baselineId: baseline?.id });
     setNote('');
@@ -109,7 +115,7 @@ export const useVibrationSession = (windowS: number): VibrationSession => {
     reset,
     baseline,
     baselineQuery,
-    chooseBaseline: (baselineId) => setChoice({ baselineId }),
+    chooseBaseline: (baselineId) => setChoice({ baselineId, pointId: point?.id }),
     isBaseline,
     suggestedBaselineName: pointWithoutBaseline?.name ?? '',
     setAsBaseline,
