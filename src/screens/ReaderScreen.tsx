@@ -13,6 +13,7 @@ import type { ReaderField } from '@/domain/reader/fields';
 import type { ReaderSubject } from '@/domain/reader/frame';
 import { READING_NAME, type Suggestion } from '@/domain/reader/suggestion';
 import { useCapture } from '@/hooks/useCapture';
+import { usePointChange } from '@/hooks/usePointChange';
 import { usePreviousReadings } from '@/hooks/usePreviousReadings';
 import { useServices } from '@/hooks/useServices';
 
@@ -52,6 +53,9 @@ export const ReaderScreen = () => {
     captureState.discard();
     setConfirmedFields(new Map());
   };
+
+  // A photo of one meter must not be saved to the next.
+  usePointChange(returnToCamera);
 
   const stepProps = {
     captureState,
