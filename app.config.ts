@@ -71,6 +71,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
+  updates: { enabled: false },
   experiments: { typedRoutes: false },
   ios: {
     bundleIdentifier: applicationId,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/controls/Button';
@@ -67,28 +67,30 @@ const SimulatorSheet = ({ services, onClose }: SimulatorProps & { onClose: () =>
 export const Simulator = ({ services }: SimulatorProps) => {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View testID="simulator" style={{ position: 'absolute', right: 0, top: '45%' }}>
-      <Pressable
-        role="button"
-        aria-label="Simulator"
-        hitSlop={{ left: 16 }}
-        onPress={() => setIsOpen(true)}
-        style={{
-          width: 15,
-          height: 64,
-          justifyContent: 'center',
-          borderTopLeftRadius: 8,
-          borderBottomLeftRadius: 8,
-          backgroundColor: '#6d28d9',
-        }}
-      >
-        <Icon name="flask" size={14} color="onPrimary" />
-      </Pressable>
+    <>
+      <View testID="simulator" style={{ position: 'absolute', right: 0, top: '45%' }}>
+        <Pressable
+          role="button"
+          aria-label="Simulator"
+          hitSlop={{ left: 16 }}
+          onPress={() => setIsOpen(true)}
+          style={{
+            width: 15,
+            height: 64,
+            justifyContent: 'center',
+            borderTopLeftRadius: 8,
+            borderBottomLeftRadius: 8,
+            backgroundColor: '#6d28d9',
+          }}
+        >
+          <Icon name="flask" size={14} color="onPrimary" />
+        </Pressable>
+      </View>
       {isOpen && (
-        <SafeAreaProvider>
+        <SafeAreaProvider style={StyleSheet.absoluteFill}>
           <SimulatorSheet services={services} onClose={() => setIsOpen(false)} />
         </SafeAreaProvider>
       )}
-    </View>
+    </>
   );
 };

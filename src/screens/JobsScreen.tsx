@@ -11,7 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { listJobs } from '@/database/jobs';
 import { listPoints } from '@/database/points';
 import type { Job, Point } from '@/domain/jobs/job';
-import { formatPointCount } from '@/domain/jobs/jobOverview';
+import { formatNounCount } from '@/domain/text/count';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 
@@ -29,8 +29,9 @@ const JobSection = ({ title, jobs, points }: JobSectionProps) =>
           key={job.id}
           icon={job.archivedAt === null ? 'map-marker-path' : 'archive-outline'}
           title={job.name}
-          subtitle={formatPointCount(
+          subtitle={formatNounCount(
             points.filter(({ jobId, archivedAt }) => jobId === job.id && !archivedAt).length,
+            'point',
           )}
           onPress={() => router.push(`/jobs/${job.id}`)}
         />

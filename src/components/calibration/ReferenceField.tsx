@@ -1,13 +1,16 @@
 import { TextField } from '@/components/controls/TextField';
 import { MAX_REFERENCE_LENGTH } from '@/domain/calibration/definitions';
+import { describeExcessLength } from '@/domain/text/length';
 
 interface ReferenceFieldProps {
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export const isReferenceTooLong = (text: string): boolean =>
-  text.trim().length > MAX_REFERENCE_LENGTH;
+const validateReference = (text: string): string | null =>
+  describeExcessLength(text.trim(), MAX_REFERENCE_LENGTH);
+
+export const isReferenceTooLong = (text: string): boolean => validateReference(text) !== null;
 
 /** The note on what a value was calibrated against. Text past the limit is refused, never cut. */
 export const ReferenceField = (fieldProps: ReferenceFieldProps) => (
@@ -16,10 +19,6 @@ export const ReferenceField = (fieldProps: ReferenceFieldProps) => (
     label="Reference used"
     placeholder="Instrument or certificate (optional)"
     returnKeyType="done"
-    errorMessage={
-      isReferenceTooLong(fieldProps.value)
-        ? `Use at most ${MAX_REFERENCE_LENGTH} characters. This has ${fieldProps.value.trim().length}.`
-        : null
-    }
+    errorMessage={validateReference(fieldProps.value)}
   />
 );

@@ -18,7 +18,8 @@ export const SwitchRow = ({ title, subtitle, isOn, onChange }: SwitchRowProps) =
       subtitle={subtitle}
       accessory={
         <Switch
-          aria-label={title}
+          // Native components ignore aria-label.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           hitSlop={12}

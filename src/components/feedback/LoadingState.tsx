@@ -12,7 +12,7 @@ export const LoadingState = ({ message }: LoadingStateProps) => (
     <ActivityIndicator
       size="large"
       color={useThemeColors().accent}
-      aria-label={message ?? 'Loading'}
+      accessibilityLabel={message ?? 'Loading'}
     />
     {message !== undefined && <AppText color="secondary">{message}</AppText>}
   </View>

@@ -27,10 +27,10 @@ const ToastView = ({ toast }: { toast: Toast }) => {
   }, [toast]);
 
   return (
-    <View className="absolute inset-x-3 bottom-3 flex-row flex-wrap items-center justify-end rounded-2xl border border-selected bg-surface pl-4 pr-1">
-      <View className="min-h-14 shrink grow flex-row items-center gap-2.5 py-2">
+    <View className="absolute inset-x-3 bottom-3 flex-row flex-wrap items-center justify-end rounded-2xl border border-selected bg-surface pl-3 pr-1">
+      <View className="min-h-14 shrink grow flex-row items-center gap-2 py-2">
         <Icon name={TONES[tone].icon} color={TONES[tone].color} size={20} />
-        <AppText variant="label" className="shrink pr-2">
+        <AppText variant="label" className="shrink">
           {message}
         </AppText>
       </View>
@@ -43,7 +43,7 @@ const ToastView = ({ toast }: { toast: Toast }) => {
               dismissToast();
               onPress();
             }}
-            className="min-h-12 justify-center rounded-xl px-3 active:bg-control"
+            className="min-h-12 justify-center rounded-xl px-2.5 active:bg-control"
           >
             <AppText variant="label" weight="semibold" color="accent">
               {label}

@@ -4,8 +4,8 @@ import { addPoints } from '@/actions/points';
 import { TextField } from '@/components/controls/TextField';
 import { FormSheet } from '@/components/layout/FormSheet';
 import type { PointTool } from '@/domain/jobs/job';
-import { formatPointCount } from '@/domain/jobs/jobOverview';
 import { splitPointList } from '@/domain/jobs/names';
+import { formatNounCount } from '@/domain/text/count';
 import { useServices } from '@/hooks/useServices';
 
 import { PointToolField } from './PointToolField';
@@ -25,7 +25,7 @@ export const AddPointsSheet = ({ jobId, initialTool, onClose }: AddPointsSheetPr
   return (
     <FormSheet
       title="Add points"
-      submitLabel={names.length === 0 ? 'Add' : `Add ${formatPointCount(names.length)}`}
+      submitLabel={names.length === 0 ? 'Add' : `Add ${formatNounCount(names.length, 'point')}`}
       failureMessage="No point was added."
       isSubmitDisabled={names.length === 0}
       hasUnsavedInput={names.length > 0}

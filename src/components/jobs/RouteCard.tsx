@@ -13,7 +13,8 @@ import {
   getRouteProgress,
   isRouteInProgress,
 } from '@/domain/jobs/inspectionRoute';
-import { formatPointCount, type JobOverview } from '@/domain/jobs/jobOverview';
+import type { JobOverview } from '@/domain/jobs/jobOverview';
+import { formatNounCount } from '@/domain/text/count';
 import { getToolRoute } from '@/hooks/pointNavigation';
 import { useAction } from '@/hooks/useAction';
 import { useActivePoint } from '@/hooks/useActivePoint';
@@ -33,8 +34,9 @@ const describeRoute = (
   activePointId: string | null,
 ): { headline: string; status: string } => {
   const pointCount = points.filter(({ point }) => point.archivedAt === null).length;
-  if (pointCount === 0) return { headline: 'No points yet', status: formatPointCount(0) };
-  if (route === null) return { headline: 'Start the route', status: formatPointCount(pointCount) };
+  if (pointCount === 0) return { headline: 'No points yet', status: formatNounCount(0, 'point') };
+  if (route === null)
+    return { headline: 'Start the route', status: formatNounCount(pointCount, 'point') };
 
   const nextPoint = findResumePoint(route, activePointId);
   if (nextPoint) return { headline: `Next: ${nextPoint.name}`, status: formatRoutePosition(route) };

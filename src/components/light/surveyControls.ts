@@ -3,6 +3,7 @@ import { createSaveControl } from '@/components/tools/liveControls';
 import type { Status } from '@/components/tools/StatusIndicators';
 import type { RawLight } from '@/domain/light/illuminance';
 import { MAX_SPOT_COUNT, MIN_SPOT_COUNT } from '@/domain/light/survey';
+import { formatNounCount } from '@/domain/text/count';
 import type { Survey } from '@/hooks/light/useSurvey';
 
 export const createSurveyControls = (survey: Survey, rawLight: RawLight | null): ToolControls => {
@@ -26,7 +27,7 @@ export const createSurveyControls = (survey: Survey, rawLight: RawLight | null):
 
 export const createSpotCountStatus = ({ spotsLux: { length } }: Survey): Status => ({
   id: 'spots',
-  label: length === 1 ? '1 spot' : `${length} spots`,
+  label: formatNounCount(length, 'spot'),
   tone: length < MIN_SPOT_COUNT ? 'idle' : 'active',
   explanation: `A survey has ${MIN_SPOT_COUNT} to ${MAX_SPOT_COUNT} spots. Its uniformity is the minimum divided by the mean.`,
 });

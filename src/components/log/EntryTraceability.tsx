@@ -3,6 +3,7 @@ import { format } from 'date-fns';
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { CALIBRATION_DEFINITIONS, formatCalibration } from '@/domain/calibration/definitions';
+import { formatProvenance } from '@/domain/calibration/provenance';
 import type { BaselineSnapshot, Measurement } from '@/domain/measurements/measurement';
 import { formatVibrationText } from '@/domain/vibration/description';
 import { VIBRATION_VALUES, type VibrationValueName } from '@/domain/vibration/values';
@@ -19,8 +20,6 @@ interface EntryTraceabilityProps {
   measurement: Measurement;
 }
 
-const describeSetDate = (timestamp: string): string => `Set ${format(timestamp, 'd MMM yyyy')}`;
-
 const BaselineSection = ({ snapshot, isDeleted }: BaselineSectionProps) => {
   const preferences = useDisplayPreferences();
   const values: [VibrationValueName, number | null][] = [
@@ -34,7 +33,7 @@ const BaselineSection = ({ snapshot, isDeleted }: BaselineSectionProps) => {
     <Section title="Baseline">
       <ListRow
         title={snapshot.name}
-        subtitle={describeSetDate(snapshot.createdAt) + (isDeleted ? ' · since deleted' : '')}
+        subtitle={`Set ${format(snapshot.createdAt, 'd MMM yyyy')}${isDeleted ? ' · since deleted' : ''}`}
       />
       {values.map(([name, value]) => (
         <DetailRow
@@ -58,12 +57,12 @@ export const EntryTraceability = ({ measurement }: EntryTraceabilityProps) => {
       )}
       <Section title="Calibration and device">
         {calibrationSnapshot.length === 0 && <DetailRow label="Calibration" text="None" />}
-        {calibrationSnapshot.map(({ key, value, setAt, reference }) => (
+        {calibrationSnapshot.map((calibration) => (
           <DetailRow
-            key={key}
-            label={CALIBRATION_DEFINITIONS[key].label}
-            caption={[describeSetDate(setAt), reference].filter(Boolean).join(' · ')}
-            text={formatCalibration(key, value, decimalSeparator)}
+            key={calibration.key}
+            label={CALIBRATION_DEFINITIONS[calibration.key].label}
+            caption={formatProvenance(calibration)}
+            text={formatCalibration(calibration.key, calibration.value, decimalSeparator)}
           />
         ))}
         <DetailRow label="Device" text={deviceModel} />

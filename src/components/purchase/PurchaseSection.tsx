@@ -31,7 +31,9 @@ export const PurchaseSection = () => {
   const isOwned = ownership === 'owned';
   const waitingOperation = lastRequest?.result === null ? lastRequest.operation : null;
   const message = describeBillingState(lastRequest, ownership === 'pending');
-  const spinner = <ActivityIndicator aria-label="Waiting for the store" color={colors.accent} />;
+  const spinner = (
+    <ActivityIndicator accessibilityLabel="Waiting for the store" color={colors.accent} />
+  );
 
   useEffect(() => {
     if (isOnline && !isOwned) void loadPrice(services);

@@ -20,7 +20,7 @@ export const AnalysisStatus = ({ analysis, target, manualEntry }: AnalysisStatus
   if (analysis.status === 'running') {
     return (
       <View className="min-h-[87px] flex-row items-center gap-3 rounded-2xl bg-surface px-4">
-        <ActivityIndicator color={colors.accent} aria-label="Progress" />
+        <ActivityIndicator color={colors.accent} accessibilityLabel="Progress" />
         <AppText color="secondary" className="flex-1">{`Reading ${target}…`}</AppText>
       </View>
     );

@@ -1,6 +1,5 @@
-import { format } from 'date-fns';
-
 import { ValueRow } from '@/components/display/ValueRow';
+import { formatEntryDay } from '@/components/log/entryDates';
 import { formatReading } from '@/domain/reader/description';
 import type { ReadingComparison } from '@/domain/reader/previousReading';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
@@ -18,7 +17,7 @@ export const ComparisonRow = ({ comparison: { previous, difference } }: Comparis
     <ValueRow
       values={[
         {
-          label: `Previous · ${format(takenAt, 'd MMM')}`,
+          label: `Previous · ${formatEntryDay(takenAt)}`,
           text: formatReading(value, decimalSeparator),
           unit,
         },

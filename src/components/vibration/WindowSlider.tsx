@@ -28,7 +28,8 @@ export const WindowSlider = memo(function WindowSlider() {
         </AppText>
       </View>
       <Slider
-        aria-label={LABEL}
+        accessibilityLabel={LABEL}
+        accessibilityValue={{ text: `${windowS} seconds` }}
         aria-valuemin={MIN_WINDOW_S}
         aria-valuemax={MAX_WINDOW_S}
         aria-valuenow={windowS}
