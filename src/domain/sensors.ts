@@ -37,3 +37,7 @@ export interface SensorSamples {
   /** Relative humidity in %; reports on change only. */
   humidity: ScalarSample;
 }
+
+/** True for a vector sample with an axis or a timestamp that is not finite. */
+export const isCorruptVectorSample = (sample: VectorSample | ScalarSample): boolean =>
+  'x' in sample && !Number.isFinite(sample.x + sample.y + sample.z + sample.timestampS);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { SensorId, SensorSamples } from '@/domain/sensors';
+import { isCorruptVectorSample, type SensorId, type SensorSamples } from '@/domain/sensors';
 import type { SensorRate } from '@/services/sensors';
 import { useSensorsStore } from '@/stores/sensors.store';
 
@@ -38,7 +38,11 @@ export const useSensorReading = <Id extends SensorId, Reading>(
     if (!isEnabled || isAvailable === false) return null;
     // A probe that never answers ends as "not responding".
     if (isAvailable === undefined) return subscribeToNothing;
-    return (listener) => sensor.subscribe(rate, listener);
+    return (listener) =>
+      sensor.subscribe(rate, (sample) => {
+        // Counted as a response, a corrupt sample would keep the last reading on screen as live.
+        if (!isCorruptVectorSample(sample)) listener(sample);
+      });
   }, [sensor, rate, isEnabled, isAvailable]);
 
   const state = useLiveReading(subscribe, createProcessor, ON_CHANGE_SENSORS.includes(sensorId));

@@ -75,6 +75,38 @@ describe('saving', () => {
   });
 });
 
+describe('a sensor that starts to deliver NaN', () => {
+  /** Opens `route` with a working sensor, then makes `field` NaN in every sample for over 3 s. */
+  const renderWithFaultySensor = async (route, sensorId, field) => {
+    const services = await createTestServices();
+    const { subscribe } = services.sensors[sensorId];
+    let fault = {};
+    services.sensors[sensorId].subscribe = (rate, listener) =>
+      subscribe(rate, (sample) => listener({ ...sample, ...fault }));
+    const app = await renderApp({ services, route });
+    await advanceTime(SETTLING_TIME_MS);
+    fault = { [field]: NaN };
+    await advanceTime(3200);
+    return app;
+  };
+
+  it.each([
+    ['/level', 'x'],
+    ['/level', 'timestampS'],
+    ['/vibration', 'z'],
+  ])('counts as not responding in %s when %s is NaN', async (route, field) => {
+    await renderWithFaultySensor(route, 'accelerometer', field);
+    expect(screen.getByText('Sensor not responding')).toBeVisible();
+  });
+
+  it('leaves its last heading out of a saved level', async () => {
+    const app = await renderWithFaultySensor('/level', 'magnetometer', 'y');
+    await press('Save');
+    const [{ values }] = await app.listMeasurements();
+    expect(values).not.toHaveProperty('heading');
+  });
+});
+
 describe('a clock change', () => {
   it.each([
     ['forwards', 3_600_000],
