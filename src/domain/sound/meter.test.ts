@@ -83,6 +83,36 @@ describe('gaps', () => {
     expect(appendSilence(meter, 0.5)).toEqual({ status: 'silent' });
   });
 
+  it('keeps the start of a muted period out of the minimum and the Leq', () => {
+    const meter = createSoundMeter(null);
+    appendTone(meter, 1.6);
+    appendSilence(meter, 1);
+    const { leqDbfs, fast } = meter.getLatestReading().levels.Z;
+    expect([leqDbfs, fast.minDbfs]).toEqual([expect.closeTo(-23.01, 1), expect.closeTo(-23.01, 1)]);
+  });
+
+  it('keeps a muted period that starts inside a buffer out of the minimum', () => {
+    const meter = createSoundMeter(null);
+    appendTone(meter, 1.6);
+    const tone = { frequencyHz: 1000, amplitude: 0.1, sampleRateHz: 48_000, durationS: 0.1 };
+    meter.appendBuffer(createSine(tone).fill(0, 480), 48_000);
+    appendSilence(meter, 1);
+    expect(meter.getLatestReading().levels.Z.fast.minDbfs).toBeCloseTo(-23.01, 1);
+  });
+
+  it('measures zeros that last less than 0.5 s', () => {
+    const meter = createSoundMeter(null);
+    appendTone(meter, 1.6);
+    appendSilence(meter, 0.4);
+    expect(appendTone(meter, 0.6).reading).toMatchObject({ durationS: 2, hasGap: false });
+  });
+
+  it('does not repeat its last reading while the samples are NaN', () => {
+    const meter = createSoundMeter(null);
+    appendTone(meter, 1.6);
+    expect(appendTone(meter, 1, { amplitude: NaN }).status).toBe('starting');
+  });
+
   it('keeps a muted period out of the duration', () => {
     const meter = createSoundMeter(null);
     appendTone(meter, 1.6);

@@ -17,6 +17,12 @@ export interface SoundMeter {
   getLatestReading(): SoundReading | null;
 }
 
+const getLengthWithoutTrailingZeros = (samples: Float32Array): number => {
+  let { length } = samples;
+  while (length > 0 && samples[length - 1] === 0) length--;
+  return length;
+};
+
 /**
  * One measurement of a live stream, complete after `durationS` of audio, or never when that is
  * null. It continues across a gap, and starts again when the sample rate changes.
@@ -25,7 +31,8 @@ export const createSoundMeter = (durationS: number | null): SoundMeter => {
   const maxDurationS = durationS ?? Infinity;
   let stream: { analyzer: SoundAnalyzer; sampleRateHz: number } | null = null;
   let isAfterGap = false;
-  let silentSampleCount = 0;
+  // Zeros are measured only once sound follows them: they may be the start of a muted period.
+  let pendingZeroCount = 0;
   let state: SoundMeterState = { status: 'starting' };
   let latestReading: SoundReading | null = null;
 
@@ -39,20 +46,32 @@ export const createSoundMeter = (durationS: number | null): SoundMeter => {
     return stream.analyzer;
   };
 
+  const measureSamples = (samples: Float32Array, sampleRateHz: number): SoundMeterState => {
+    const analyzer = getAnalyzer(sampleRateHz);
+    analyzer.appendSamples(samples);
+    const reading = analyzer.getReading();
+    // The analyzer skips an invalid buffer, and its reading is then no longer current.
+    if (reading === null || reading.durationS === latestReading?.durationS) {
+      return { status: 'starting' };
+    }
+    latestReading = reading;
+    return { status: reading.durationS >= maxDurationS ? 'complete' : 'measuring', reading };
+  };
+
   const analyzeBuffer = (samples: Float32Array, sampleRateHz: number): SoundMeterState => {
-    const isSilent = samples.every((sample) => sample === 0);
-    silentSampleCount = isSilent ? silentSampleCount + samples.length : 0;
-    if (silentSampleCount >= MIN_SILENCE_DURATION_S * sampleRateHz) {
+    const soundLength = getLengthWithoutTrailingZeros(samples);
+    if (soundLength === 0) {
+      pendingZeroCount += samples.length;
+      if (pendingZeroCount < MIN_SILENCE_DURATION_S * sampleRateHz) return state;
       isAfterGap = true;
       return { status: 'silent' };
     }
 
-    const analyzer = getAnalyzer(sampleRateHz);
-    analyzer.appendSamples(samples);
-    const reading = analyzer.getReading();
-    if (reading === null) return { status: 'starting' };
-    latestReading = reading;
-    return { status: reading.durationS >= maxDurationS ? 'complete' : 'measuring', reading };
+    if (pendingZeroCount > 0 && !isAfterGap) {
+      stream?.analyzer.appendSamples(new Float32Array(pendingZeroCount));
+    }
+    pendingZeroCount = samples.length - soundLength;
+    return measureSamples(samples.subarray(0, soundLength), sampleRateHz);
   };
 
   return {
