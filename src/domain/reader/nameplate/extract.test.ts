@@ -42,6 +42,31 @@ testLines('quantities', [
   ['004512.6', 'Value: 4512.6'],
 ]);
 
+testLines('units that start with another unit', [
+  ['20 m3/d', 'Value: 20 m³/d'],
+  ['5 m/min', 'Value: 5 m/min'],
+  ['20 km/h', 'Value: 20 km/h'],
+  ['3 g/s', 'Value: 3 g/s'],
+  ['5 t/d', 'Value: 5 t/d'],
+  ['10 kg/m³', 'Value: 10 kg/m³'],
+  ['25 Nm3/h', 'Value: 25 Nm³/h'],
+  ['120 cm3', 'Volume: 120 cm³'],
+  ['10 mm Hg', 'Pressure: 10 mmHg'],
+  ['7 m H2O', 'Pressure: 7 mH₂O'],
+  ['2 in WC', 'Pressure: 2 inH₂O'],
+  ['0,5 kg m2', 'Moment of inertia: 0.5 kg·m²'],
+  ['Nm35', 'Torque: 35 N·m'],
+  ['mm250', 'Length: 250 mm'],
+  ['lb/kg 22/10', 'Mass: 22 lb', 'Mass: 10 kg'],
+]);
+
+testLines('typographic numbers', [
+  ['1½ HP', 'Power: 1.5 hp'],
+  ['HP ¾', 'Power: 0.75 hp'],
+  ['10 ½ in', 'Length: 10.5 in'],
+  ['7·5 kW', 'Power: 7.5 kW'],
+]);
+
 testLines('unit prefixes and letter case', [
   ['5 mW', 'Power: 5 mW'],
   ['5 MW', 'Power: 5 MW'],

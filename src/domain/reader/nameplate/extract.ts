@@ -3,9 +3,8 @@ import { getBoundingRegion, type Region } from '../region';
 import type { QuantitySuggestion, Suggestion, SuggestionWarning } from '../suggestion';
 import { type Binding, type Bindings, bindNumbers } from './bind';
 import { isBareTextLabel, type Token, tokenizeLine, type TokenOf } from './tokenize';
-import type { PlateUnit } from './units';
+import { type PlateUnit, UNNAMED_QUANTITY } from './units';
 
-const UNNAMED_QUANTITY = 'Value';
 const UNNAMED_TEXT = 'Text';
 
 /** Puts a label that has a cell of its own before its value, from the left or from above. */

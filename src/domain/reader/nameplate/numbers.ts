@@ -42,6 +42,7 @@ const SPLIT_DECIMAL = /^(-?\d{1,9})(?:[.,] | [.,] ?)(\d{1,3})(?![\d/-]|[.,]\d)/;
 const SPLIT_COUNTER = /^(\d{1,9}(?: \d{1,2}){0,8}) (\d{1,3})(?![\d.,/-])/;
 const MIN_COUNTER_DIGITS = 5;
 const FRACTION = /^(?:\d{1,2}[ -])?([1-9]|1[135])\/(\d\d?)(?![\d/]|[.,]\d)/;
+const VULGAR_FRACTION = /^(?:\d{1,2} ?)?[½⅓⅔¼¾⅙⅛⅜⅝⅞]/;
 /** Keeps 1/64 exact, and 1/3 short. */
 const FRACTION_PRECISION = 6;
 const FRACTION_DENOMINATORS = [2, 3, 4, 6, 8, 10, 12, 15, 16, 20, 32, 64];
@@ -111,21 +112,26 @@ const createSingleMatch = (candidates: number[], { length }: string): NumberMatc
   length,
 });
 
-/** Matches a common fraction in lowest terms, such as "3/4" or "1-1/2". */
-export const matchFraction = (text: string): NumberMatch | null => {
+const findCommonFraction = (text: string): string | undefined => {
   const match = FRACTION.exec(text);
-  if (!match) return null;
+  if (!match) return undefined;
   const [numerator, denominator] = [Number(match[1]), Number(match[2])];
   const isReducible = [2, 3, 5].some(
     (factor) => numerator % factor === 0 && denominator % factor === 0,
   );
-  if (numerator >= denominator || isReducible || !FRACTION_DENOMINATORS.includes(denominator)) {
-    return null;
-  }
-  const candidates = listCandidates(match[0]).map((value) =>
+  const isCommon =
+    numerator < denominator && !isReducible && FRACTION_DENOMINATORS.includes(denominator);
+  return isCommon ? match[0] : undefined;
+};
+
+/** Matches a common fraction in lowest terms, such as "3/4", "1-1/2" or "1½". */
+export const matchFraction = (text: string): NumberMatch | null => {
+  const matchedText = VULGAR_FRACTION.exec(text)?.[0] ?? findCommonFraction(text);
+  if (matchedText === undefined) return null;
+  const candidates = listCandidates(matchedText).map((value) =>
     Number(value.toPrecision(FRACTION_PRECISION)),
   );
-  return createSingleMatch(candidates, match[0]);
+  return createSingleMatch(candidates, matchedText);
 };
 
 /** Matches "1 450", which is either one number or the number `[1, 450].at(partIndex)`. */

@@ -49,6 +49,7 @@ const normalizeText = (text: string): string =>
     .replace(/[−–—‐]/g, '-')
     .replace(/[∆△]/g, 'Δ')
     .replace(/’/g, "'")
+    .replace(/(\d)·(?=\d)/g, '$1.')
     .replace(/\s/g, ' ');
 
 const findPattern = <Entry extends { pattern: RegExp }>(

@@ -5,6 +5,9 @@ export interface PlateUnit {
   symbol: string;
 }
 
+/** The field name of a number whose unit does not tell its quantity. */
+export const UNNAMED_QUANTITY = 'Value';
+
 /** Field name, symbol, and other spellings found on plates or produced by text recognition. */
 type UnitRow = [name: string, symbol: string, ...spellings: string[]];
 
@@ -71,8 +74,11 @@ const UNIT_ROWS: UnitRow[] = [
   ['Pressure', 'psi'],
   ['Pressure', 'psig'],
   ['Pressure', 'kgf/cm²', 'kg/cm²'],
-  ['Pressure', 'mmHg'],
-  ['Pressure', 'inHg'],
+  ['Pressure', 'mmHg', 'mm Hg'],
+  ['Pressure', 'inHg', 'in Hg'],
+  ['Pressure', 'mH₂O', 'm H2O', 'm WC', 'm WS'],
+  ['Pressure', 'mmH₂O', 'mm H2O', 'mm WC', 'mm WS'],
+  ['Pressure', 'inH₂O', 'in H2O', 'in WC', 'in w.c.'],
   ['Flow', 'm³/h', 'm³/hr', 'cbm/h'],
   ['Flow', 'm³/min'],
   ['Flow', 'm³/s'],
@@ -84,6 +90,10 @@ const UNIT_ROWS: UnitRow[] = [
   ['Flow', 'kg/h'],
   ['Flow', 't/h'],
   ['Volume', 'm³'],
+  ['Volume', 'Nm³'],
+  ['Volume', 'dm³'],
+  ['Volume', 'cm³'],
+  ['Volume', 'in³'],
   ['Volume', 'ft³', 'cu ft'],
   ['Volume', 'L', 'l', 'litres', 'liters', 'ltr'],
   ['Volume', 'gal', 'gallons'],
@@ -94,20 +104,24 @@ const UNIT_ROWS: UnitRow[] = [
   ['Length', 'ft', 'feet'],
   ['Length', 'in', 'inch', '"'],
   ['Area', 'mm²'],
+  ['Area', 'cm²'],
   ['Area', 'm²'],
+  ['Area', 'in²'],
+  ['Area', 'ft²'],
   ['Mass', 'kg', 'kgs'],
   ['Mass', 'g'],
   ['Mass', 't'],
   ['Mass', 'lb', 'lbs', 'Ibs'],
   ['Torque', 'N·m', 'Nm', 'N.m', 'N-m'],
   ['Torque', 'lbf·ft', 'lb-ft', 'ft-lb'],
+  ['Moment of inertia', 'kg·m²', 'kg m²', 'kgm²', 'kg.m²'],
   ['Force', 'kN'],
   ['Velocity', 'm/s'],
   ['Velocity', 'mm/s'],
   ['Resistance', 'Ω', 'ohm', 'ohms'],
-  ['Resistance', 'mΩ'],
-  ['Resistance', 'kΩ'],
-  ['Resistance', 'MΩ'],
+  ['Resistance', 'mΩ', 'mOhm'],
+  ['Resistance', 'kΩ', 'kOhm'],
+  ['Resistance', 'MΩ', 'MOhm'],
   ['Capacitance', 'µF', 'μF', 'uF', 'MFD'],
   ['Charge', 'Ah'],
   ['Charge', 'mAh'],
@@ -139,6 +153,10 @@ const SPELLINGS_BY_INITIAL = new Map(
 const LETTER = /^[a-zà-öø-ÿ]/i;
 /** After one letter, these make a model code such as "W22" or "A-FJ". */
 const CODE_CONTINUATION = /^(?:[a-zà-öø-ÿ\d]|-[a-z])/i;
+/** The 3 of "Nm35" starts a number: it is no exponent. */
+const EXPONENT_CONTINUATION = /^(?:[a-zà-öø-ÿ]|[.,]?\d)/i;
+/** After any unit, these make a rate or a density, such as "m³/d" or "kg/m³". */
+const DENOMINATOR = /^\/(?:s|sec|min|h|hr|d|day|[cm]?m[23²³]?|[lL]|kg)(?![a-zA-Z\d⁻^-])/;
 
 interface UnitMatch {
   /** Several for a heading such as "kW/HP" or "kW(HP)". */
@@ -146,12 +164,18 @@ interface UnitMatch {
   length: number;
 }
 
+/** Matches what cannot follow `spelling`, because it would make it part of something longer. */
+const getContinuationPattern = (spelling: string): RegExp => {
+  if (spelling.length === 1) return CODE_CONTINUATION;
+  return /[23]$/.test(spelling) ? EXPONENT_CONTINUATION : LETTER;
+};
+
 const matchSingleUnit = (text: string): UnitMatch | null => {
   const lowerCaseText = text.toLowerCase();
   const matches = (SPELLINGS_BY_INITIAL.get(lowerCaseText[0]) ?? []).filter(
     ({ spelling, lowerCase }) =>
       (spelling.length === 1 ? text.startsWith(spelling) : lowerCaseText.startsWith(lowerCase)) &&
-      !(spelling.length === 1 ? CODE_CONTINUATION : LETTER).test(text.slice(spelling.length)),
+      !getContinuationPattern(spelling).test(text.slice(spelling.length)),
   );
   if (matches.length === 0) return null;
   // Plates ignore case, except that the first letter tells milli from mega.
@@ -166,8 +190,18 @@ const matchSingleUnit = (text: string): UnitMatch | null => {
 export const matchUnit = (text: string): UnitMatch | null => {
   const first = matchSingleUnit(text);
   if (!first) return null;
-  const separator = /^(?: ?\(|\/)/.exec(text.slice(first.length))?.[0];
-  const second = separator && matchUnit(text.slice(first.length + separator.length));
+  const [{ name, symbol }] = first.units;
+  const remainingText = text.slice(first.length);
+  const separator = /^(?: ?\(|\/)/.exec(remainingText)?.[0];
+  const second = separator ? matchUnit(remainingText.slice(separator.length)) : null;
+
+  // "lb/kg" heads two numbers of one quantity.
+  const denominator = DENOMINATOR.exec(remainingText)?.[0];
+  if (denominator && second?.units[0].name !== name) {
+    const unit = { name: UNNAMED_QUANTITY, symbol: symbol + denominator };
+    return { units: [unit], length: first.length + denominator.length };
+  }
+
   if (!separator || !second) return first;
   const length = first.length + separator.length + second.length;
   return {
