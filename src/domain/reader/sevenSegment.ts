@@ -19,7 +19,6 @@ interface Decision {
 /** A smaller or more elongated image cannot hold a legible row of digits. */
 const MIN_SIDE_PX = 12;
 const MAX_ASPECT_RATIO = 30;
-const CANDIDATE_COUNT = 3;
 /** A candidate with this fraction of the best one's rank has to agree with it. */
 const RIVAL_RANK_RATIO = 0.75;
 const VISIBLE_GHOST_LEVEL = 0.15;
@@ -30,10 +29,11 @@ const readBestRow = (plane: Plane, candidates: LocatedRow[]): Decision | null =>
     .sort((a, b) => b.rank - a.rank);
   if (!best) return null;
   const reading = readStrip(best);
-  if (!isDisplay(reading)) return null;
   const rivals = others.filter(({ rank }) => rank >= best.rank * RIVAL_RANK_RATIO);
   const isConfident =
-    isUnambiguous(reading) && rivals.every((rival) => readStrip(rival).text === reading.text);
+    isDisplay(reading) &&
+    isUnambiguous(reading) &&
+    rivals.every((rival) => readStrip(rival).text === reading.text);
   return { reading, isConfident };
 };
 
@@ -61,7 +61,7 @@ export const decodeSevenSegment = (image: RgbaImage): SevenSegmentReading | null
     return null;
 
   const grey = convertToGreyscale(image);
-  const decision = readBestRow(grey, locateRows(grey).slice(0, CANDIDATE_COUNT));
+  const decision = readBestRow(grey, locateRows(grey));
   if (!decision) return null;
 
   const isChromaNeeded = !decision.isConfident && showsUnlitLedSegments(decision.reading);
@@ -69,5 +69,5 @@ export const decodeSevenSegment = (image: RgbaImage): SevenSegmentReading | null
     ? readRowInChroma(image, decision.reading.strip.location)
     : null;
   const { reading, isConfident } = chromaDecision?.isConfident ? chromaDecision : decision;
-  return { text: reading.text, isConfident };
+  return isDisplay(reading) ? { text: reading.text, isConfident } : null;
 };

@@ -48,7 +48,7 @@ const INITIAL_STEPS: Adjustment = {
   convergence: 0.04,
   shift: 0.04,
 };
-const STEP_SCALES = [1, 0.5, 0.25];
+const STEP_SCALES = [1, 0.5, 0.5, 0.25, 0.25];
 /** Quadratic penalties on what one or two digits cannot determine. */
 const TILT_PENALTY = 20;
 const PERSPECTIVE_PENALTY = 50;

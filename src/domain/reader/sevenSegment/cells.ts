@@ -22,6 +22,8 @@ const MIN_RELATIVE_CONTRAST = 0.45;
 const MAX_LIT_LEVEL_RATIO = 1.1;
 /** The evidence that a digit needs to beat a blank. */
 const CELL_PENALTY = 0.45;
+/** Keeps the facing strokes of two digits from passing for a 0 without its top and bottom. */
+const MISSING_SEGMENT_WEIGHT = 1.5;
 const INTERIOR_WEIGHT = 0.8;
 /** The cell of a leading 1 is often narrow, with the sign or an annunciator in the unused part. */
 const INTERIOR_WEIGHT_OF_ONE = 0.4;
@@ -81,7 +83,7 @@ export const measureCell = (
   const contrast = estimateLitLevel(contrasts);
   const litLevel = Math.max(contrast, rowContrast * MIN_RELATIVE_CONTRAST);
   const segments = contrasts.map((value) => (value < litLevel ? value / litLevel : 1));
-  const { glyph, score: glyphScore } = matchGlyph(segments);
+  const { glyph, score: glyphScore } = matchGlyph(segments, MISSING_SEGMENT_WEIGHT);
 
   const interior = readProfile(profiles.interior, Math.round(leftIndex + width / 2));
   const continuation =
@@ -105,4 +107,11 @@ export const measureCell = (
     clutter,
     score,
   };
+};
+
+/** How far the weakest lit segment of a cell is above its strongest unlit one. */
+export const measureSegmentMargin = ({ segments, glyph }: Cell): number => {
+  const litLevels = glyph.litSegments.map((index) => segments[index]);
+  const unlitLevels = segments.filter((_, index) => !glyph.litSegments.includes(index));
+  return Math.min(...litLevels) - Math.max(0, ...unlitLevels);
 };

@@ -1,4 +1,4 @@
-import type { Cell } from './cells';
+import { type Cell, measureSegmentMargin } from './cells';
 import { listSpacings } from './digitRow';
 import { readProfile } from './profiles';
 import type { StripReading } from './readStrip';
@@ -6,12 +6,12 @@ import { computeMean, computeMedian, createRange } from './statistics';
 
 // Levels are on the scale of `Cell.segments`, and contrasts in 8-bit levels.
 
-const MIN_DISPLAY_CONTRAST = 8;
-const MIN_DISPLAY_SCORE = 0.7;
+const MIN_DISPLAY_CONTRAST = 6;
+/** Above the score of a lone 1, which nothing tells from the side of a bezel. */
+const MIN_DISPLAY_SCORE = 1;
 /** Print, texture and noise light some segments of a cell, but never cleanly. */
-const MIN_DISPLAY_QUALITY = 0.22;
-/** Any pattern of upright lines reads as ones, so those have to be cleaner. */
-const MIN_DISPLAY_QUALITY_OF_ONES = 0.55;
+const MIN_DISPLAY_QUALITY = 0.3;
+const MIN_SIMPLE_PATTERN_QUALITY = 0.55;
 
 const MIN_CONTRAST = 14;
 const MIN_DIGIT_HEIGHT_PX = 15;
@@ -30,17 +30,10 @@ const MIN_MINUS_LEVEL = 0.62;
 const MAX_ABSENT_MINUS_LEVEL = 0.18;
 /** Vertical strokes beside the row may be a missed digit. Units make them common on the right. */
 const MAX_LEFT_STROKE_LEVEL = 0.25;
-const MAX_RIGHT_STROKE_LEVEL = 0.55;
+const MAX_RIGHT_STROKE_LEVEL = 0.48;
 const NEIGHBOUR_CLEARANCE = 0.17;
 /** The background needed beyond a stroke to measure it. */
 const EDGE_CLEARANCE = 0.06;
-
-/** How far the weakest lit segment of a cell is above its strongest unlit one. */
-const measureSegmentMargin = ({ segments, glyph }: Cell): number => {
-  const litLevels = glyph.litSegments.map((index) => segments[index]);
-  const unlitLevels = segments.filter((_, index) => !glyph.litSegments.includes(index));
-  return Math.min(...litLevels) - Math.max(0, ...unlitLevels);
-};
 
 const measureQuality = (cells: Cell[]): number =>
   computeMean(cells.map((cell) => measureSegmentMargin(cell) - cell.clutter));
@@ -48,12 +41,21 @@ const measureQuality = (cells: Cell[]): number =>
 const showsOnly = (digit: string, cells: Cell[]): boolean =>
   cells.every(({ glyph }) => glyph.digit === digit);
 
-/** Whether the best fit in an image is a display at all. */
-export const isDisplay = ({ strip, cells }: StripReading): boolean =>
-  strip.row.contrast >= MIN_DISPLAY_CONTRAST &&
-  strip.row.score >= MIN_DISPLAY_SCORE &&
-  measureQuality(cells) >=
-    (showsOnly('1', cells) ? MIN_DISPLAY_QUALITY_OF_ONES : MIN_DISPLAY_QUALITY);
+/** One digit, or a row of ones, can arise by chance from print or from lines. */
+const isSimplePattern = (cells: Cell[]): boolean => cells.length === 1 || showsOnly('1', cells);
+
+/** Whether the best fit in an image is a lit display at all. */
+export const isDisplay = ({ strip, cells, pointLevels }: StripReading): boolean => {
+  const minQuality = isSimplePattern(cells) ? MIN_SIMPLE_PATTERN_QUALITY : MIN_DISPLAY_QUALITY;
+  const pointCount = pointLevels.filter((level) => level >= MIN_POINT_LEVEL).length;
+  const isSwitchedOff = showsOnly('8', cells) && pointCount > 1;
+  return (
+    strip.row.contrast >= MIN_DISPLAY_CONTRAST &&
+    strip.row.score >= MIN_DISPLAY_SCORE &&
+    measureQuality(cells) >= minQuality &&
+    !isSwitchedOff
+  );
+};
 
 const isLegible = ({ strip, cells, ghostLevel }: StripReading): boolean => {
   const contrasts = cells.map(({ contrast }) => contrast);
@@ -65,9 +67,9 @@ const isLegible = ({ strip, cells, ghostLevel }: StripReading): boolean => {
   );
 };
 
-/** Only ones may be a pattern of lines, and only eights a segment test or a display that is off. */
+/** A row of eights may be a segment test, or a display that is off. */
 const hasClearDigits = ({ cells }: StripReading): boolean =>
-  !showsOnly('1', cells) &&
+  !isSimplePattern(cells) &&
   !showsOnly('8', cells) &&
   measureQuality(cells) >= MIN_QUALITY &&
   cells.every(
@@ -129,7 +131,7 @@ const hasBlankNeighbours = ({ strip, cells, ghostLevel }: StripReading): boolean
 /** The edge of the image turns an 8 into a 3 or a 6, and a 7 into a 1. */
 const isInsideImage = ({ strip, cells }: StripReading): boolean => {
   const [first] = cells;
-  const left = first.glyph.digit === '1' ? (first.left + first.right) / 2 : first.left;
+  const left = first.glyph.digit === '1' ? first.right - EDGE_CLEARANCE : first.left;
   const { right } = cells[cells.length - 1];
   return [left - EDGE_CLEARANCE, right + EDGE_CLEARANCE].every(
     (u) => strip.isInsideImage(u, 0) && strip.isInsideImage(u, 1),

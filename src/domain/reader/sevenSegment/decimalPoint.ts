@@ -1,4 +1,5 @@
 import type { Cell } from './cells';
+import { SEGMENT_NAMES } from './glyphs';
 import { sampleFrame } from './rowFrame';
 import { createRange } from './statistics';
 import type { Strip } from './strip';
@@ -7,8 +8,12 @@ import type { Strip } from './strip';
 const CLEARANCE = 0.15;
 const MAX_DISTANCE = 0.4;
 const SEARCH_STEP = 0.03;
+/** Around the middle of a gap that is too narrow for the clearance. */
+const MIN_SEARCH_RADIUS = 0.03;
 /** A point sits on the baseline or a little below it. */
 const SEARCH_ROWS = createRange(0.96, 1.115, SEARCH_STEP);
+/** Without a bottom segment, the baseline rests on tapered ends and tends to lie too high. */
+const EXTENDED_SEARCH_ROWS = createRange(0.96, 1.18, SEARCH_STEP);
 const SAMPLE_RADIUS = 0.016;
 const OFFSET_ABOVE = 0.13;
 /** The furthest offset clears the tail of a comma. */
@@ -50,13 +55,14 @@ const measureSpot = ({ plane, frame }: Strip, u: number, v: number): number => {
   );
 };
 
-const findStrongestSpot = (strip: Strip, minU: number, maxU: number): number =>
-  Math.max(
-    0,
-    ...createRange(minU, maxU, SEARCH_STEP).flatMap((u) =>
-      SEARCH_ROWS.map((v) => measureSpot(strip, u, v)),
-    ),
+const findStrongestSpot = (strip: Strip, minU: number, maxU: number): number => {
+  const hasBottomSegment = strip.row.cells.some(({ glyph }) =>
+    glyph.litSegments.includes(SEGMENT_NAMES.indexOf('d')),
   );
+  const rows = hasBottomSegment ? SEARCH_ROWS : EXTENDED_SEARCH_ROWS;
+  const columns = createRange(minU, maxU, SEARCH_STEP);
+  return Math.max(0, ...columns.flatMap((u) => rows.map((v) => measureSpot(strip, u, v))));
+};
 
 /** The contrast of a cell near the baseline, where the light is the same as on a point. */
 const getLowerContrast = ({ contrast, segments: [, , c, d, e] }: Cell): number =>
@@ -70,7 +76,7 @@ export const measureDecimalPoints = (strip: Strip, cells: Cell[]): number[] =>
       return spot / getLowerContrast(cell);
     }
     const previous = cells[index - 1];
-    const clearance = Math.min(CLEARANCE, (cell.left - previous.right) / 2);
+    const clearance = Math.min(CLEARANCE, (cell.left - previous.right) / 2 - MIN_SEARCH_RADIUS);
     const maxU = Math.min(previous.right + MAX_DISTANCE, cell.left - clearance);
     const spot = findStrongestSpot(strip, previous.right + clearance, maxU);
     return spot / ((getLowerContrast(previous) + getLowerContrast(cell)) / 2);

@@ -22,8 +22,8 @@ const estimateGhostLevel = (cells: Cell[]): number => {
 };
 
 /**
- * Unlit segments show on an LCD seen at an angle and on an LED in daylight. Drops the blank
- * digits at the ends of the row, and reads the others again relative to the unlit level.
+ * Unlit segments show on an LCD seen at an angle and on an LED in daylight. Drops the leading
+ * blanks, and reads the other digits again relative to the unlit level.
  */
 export const suppressGhostSegments = (cells: Cell[]): { cells: Cell[]; ghostLevel: number } => {
   const litContrast = computeQuantile(
@@ -35,7 +35,7 @@ export const suppressGhostSegments = (cells: Cell[]): { cells: Cell[]; ghostLeve
       Math.min(...segments) < MIN_BLANK_SEGMENT_LEVEL ||
       contrast >= litContrast * MAX_BLANK_CONTRAST,
   );
-  const litCells = cells.slice(isLit.indexOf(true), isLit.lastIndexOf(true) + 1);
+  const litCells = cells.slice(isLit.indexOf(true));
   const ghostLevel = estimateGhostLevel(litCells);
   const correctCell = (cell: Cell): Cell => {
     const segments = cell.segments.map((level) => subtractGhostLevel(level, ghostLevel));

@@ -1,3 +1,5 @@
+import { computeSum } from './statistics';
+
 /**
  * An array of segments is in the usual order, a to g:
  *
@@ -19,8 +21,6 @@ export interface Glyph {
 
 /** Below one half, since glare and blur weaken a lit segment but rarely light an unlit one. */
 const LIT_THRESHOLD = 0.34;
-/** Lacking one of its own segments counts against a glyph more than having it counts for it. */
-const MISSING_SEGMENT_WEIGHT = 1.35;
 
 const defineGlyph = (digit: string, segmentNames: string, penalty = 0): Glyph => ({
   digit,
@@ -44,17 +44,45 @@ const GLYPHS: Glyph[] = [
   defineGlyph('9', 'abcfg', 0.1),
 ];
 
-/** The glyph that best explains `segments`, whose levels run from 0 (unlit) to 1 (lit). */
-export const matchGlyph = (segments: number[]): { glyph: Glyph; score: number } => {
+interface GlyphMatch {
+  glyph: Glyph;
+  score: number;
+}
+
+/** The common glyphs by the bit mask of their lit segments, with a in the lowest bit. */
+const COMMON_GLYPHS_BY_MASK = new Map(
+  GLYPHS.filter(({ penalty }) => penalty === 0).map((glyph) => [
+    computeSum(glyph.litSegments.map((index) => 1 << index)),
+    glyph,
+  ]),
+);
+
+/** A common glyph that has exactly the lit segments cannot be beaten, which saves the search. */
+const matchExactly = (segments: number[]): GlyphMatch | null => {
+  let mask = 0;
+  let score = 0;
+  for (let index = 0; index < segments.length; index++) {
+    const gain = segments[index] - LIT_THRESHOLD;
+    if (gain > 0) {
+      mask |= 1 << index;
+      score += gain;
+    }
+  }
+  const glyph = COMMON_GLYPHS_BY_MASK.get(mask);
+  return glyph ? { glyph, score } : null;
+};
+
+const searchGlyphs = (segments: number[], missingSegmentWeight: number): GlyphMatch => {
   const gains = segments.map(
-    (level) => (level - LIT_THRESHOLD) * (level > LIT_THRESHOLD ? 1 : MISSING_SEGMENT_WEIGHT),
+    (level) => (level - LIT_THRESHOLD) * (level > LIT_THRESHOLD ? 1 : missingSegmentWeight),
   );
   let bestGlyph = GLYPHS[0];
   let bestScore = -Infinity;
   for (let glyphIndex = 0; glyphIndex < GLYPHS.length; glyphIndex++) {
     const { litSegments, penalty } = GLYPHS[glyphIndex];
     let score = -penalty;
-    for (let index = 0; index < litSegments.length; index++) score += gains[litSegments[index]];
+    for (let index = litSegments.length - 1; index >= 0; index--)
+      score += gains[litSegments[index]];
     if (score > bestScore) {
       bestGlyph = GLYPHS[glyphIndex];
       bestScore = score;
@@ -62,3 +90,10 @@ export const matchGlyph = (segments: number[]): { glyph: Glyph; score: number } 
   }
   return { glyph: bestGlyph, score: bestScore };
 };
+
+/**
+ * The glyph that best explains `segments`, whose levels run from 0 (unlit) to 1 (lit).
+ * `missingSegmentWeight` scales the cost of a glyph's segment that is not lit.
+ */
+export const matchGlyph = (segments: number[], missingSegmentWeight = 1): GlyphMatch =>
+  matchExactly(segments) ?? searchGlyphs(segments, missingSegmentWeight);

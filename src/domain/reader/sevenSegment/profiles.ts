@@ -26,8 +26,8 @@ export interface RowProfiles {
 const HORIZONTAL_TOLERANCE = 0.02;
 /** From a top or bottom segment to the background inside the digit. */
 const LOOP_OFFSET = 0.2;
-/** How much of the one-sided contrast counts, where it exceeds the two-sided one. */
-const ONE_SIDED_WEIGHT = 0.7;
+/** Half the width of the widest vertical stroke, which is not background. */
+const STROKE_RADIUS = 0.15;
 /** Half the length of a line that is too long to be a segment. */
 const LONG_LINE_RADIUS = 0.65;
 const VERTICAL_SAMPLE_SPACING = 0.1;
@@ -44,33 +44,36 @@ export const readProfile = (profile: Profile, index: number): number =>
 export const combineSegmentSamples = (a: number, b: number, c: number): number =>
   (a + b + c + Math.min(a, b, c)) / 4;
 
-/** The sliding minimum or maximum over ±`radius` samples. The window triples with each pass. */
-export const filterExtreme = (
-  profile: Profile,
-  radius: number,
-  selectExtreme: typeof Math.min,
-): Profile => {
+/** The sliding maximum over ±`radius` samples. The window triples with each pass. */
+export const dilateProfile = (profile: Profile, radius: number): Profile => {
   const last = profile.length - 1;
-  let filtered = profile;
+  let dilated = profile;
   for (let coveredRadius = 0; coveredRadius < radius;) {
     const step = Math.min(2 * coveredRadius + 1, radius - coveredRadius);
-    const source = filtered;
-    filtered = new Float32Array(last + 1);
+    const source = dilated;
+    dilated = new Float32Array(last + 1);
     for (let i = 0; i <= last; i++) {
       const before = source[i > step ? i - step : 0];
       const after = source[i + step < last ? i + step : last];
-      filtered[i] = selectExtreme(before, source[i], after);
+      const outer = before > after ? before : after;
+      const centre = source[i];
+      dilated[i] = outer > centre ? outer : centre;
     }
     coveredRadius += step;
   }
-  return filtered;
+  return dilated;
 };
 
-/** Subtracts the morphological opening, which holds bezel edges, rules and bar graphs. */
+const negateProfile = (profile: Profile): Profile => profile.map((value) => -value);
+
+/** The morphological opening: `profile` without its peaks that are narrower than ±`radius`. */
+const openProfile = (profile: Profile, radius: number): Profile =>
+  dilateProfile(negateProfile(dilateProfile(negateProfile(profile), radius)), radius);
+
+/** Removes bezel edges, rules and bar graphs. */
 const removeLongLines = (profile: Profile, resolution: number): Profile => {
-  const radius = Math.round(LONG_LINE_RADIUS * resolution);
-  const opening = filterExtreme(filterExtreme(profile, radius, Math.min), radius, Math.max);
-  return profile.map((value, index) => value - opening[index]);
+  const longLines = openProfile(profile, Math.round(LONG_LINE_RADIUS * resolution));
+  return profile.map((value, index) => value - longLines[index]);
 };
 
 const sampleLine = (plane: Plane, frame: RowFrame, v: number, resolution: number): Profile => {
@@ -109,14 +112,15 @@ export const sampleProfiles = (
 
   // The shadow of the bezel can hide the outer side of a top or bottom segment.
   const sampleOuterSegments = (v: number, loopV: number): Profile => {
-    const loop = sampleAt(strokes.rowBlurred, loopV);
+    const loop = openProfile(
+      sampleAt(strokes.rowBlurred, loopV),
+      Math.round(STROKE_RADIUS * resolution),
+    );
     const steps = sampleAt(strokes.rowBlurred, v).map((value, i) =>
       loop[i] === 0 ? 0 : Math.max(0, value - loop[i]),
     );
     const oneSided = removeLongLines(steps, resolution);
-    return sampleHorizontalSegments(v).map(
-      (twoSided, i) => twoSided + Math.max(0, oneSided[i] - twoSided) * ONE_SIDED_WEIGHT,
-    );
+    return sampleHorizontalSegments(v).map((twoSided, i) => Math.max(twoSided, oneSided[i]));
   };
 
   const sampleVerticalSegments = (v: number): Profile => {
@@ -131,8 +135,8 @@ export const sampleProfiles = (
     const above = sampleAt(strokes.vertical, -OVERSHOOT_DISTANCE);
     const below = sampleAt(strokes.vertical, 1 + OVERSHOOT_DISTANCE);
     const radius = Math.round(OVERSHOOT_TOLERANCE * resolution);
-    const nearAbove = filterExtreme(above, radius, Math.max);
-    const nearBelow = filterExtreme(below, radius, Math.max);
+    const nearAbove = dilateProfile(above, radius);
+    const nearBelow = dilateProfile(below, radius);
     return above.map(
       (value, i) => value + below[i] + CROSSING_LINE_WEIGHT * Math.min(nearAbove[i], nearBelow[i]),
     );

@@ -21,7 +21,7 @@ export interface StripReading {
   isNegative: boolean;
 }
 
-const POINT_THRESHOLD = 0.22;
+const POINT_THRESHOLD = 0.17;
 /** Few displays omit the zero of 0.5, and many have a symbol left of the digits. */
 const LEADING_POINT_THRESHOLD = 0.7;
 const MINUS_THRESHOLD = 0.38;

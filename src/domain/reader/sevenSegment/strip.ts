@@ -3,7 +3,7 @@ import { measureCell } from './cells';
 import { type DigitRow, fitDigitRow, getWidthRange } from './digitRow';
 import { normalizePolarity, type Plane } from './image';
 import { computeRank, type LocatedRow } from './locateRows';
-import { filterExtreme, type RowProfiles, sampleProfiles } from './profiles';
+import { dilateProfile, type RowProfiles, sampleProfiles } from './profiles';
 import { createUprightFrame, cropFrame, mapToPlane, type RowFrame, warpPlane } from './rowFrame';
 import { computeStrokeMaps, type StrokeMaps } from './strokes';
 
@@ -32,14 +32,14 @@ const FRAME_OVERHANG = 0.2;
 const INITIAL_WIDTH_RATIO = 1.4;
 const ALIGNED_WIDTH_RATIO = 1.14;
 /** How far a vertical segment may lie from the grid, after perspective and lens distortion. */
-const SEGMENT_TOLERANCE_PX = 1;
+const SEGMENT_TOLERANCE_PX = 2;
 
 /** Measures the segments of each cell again, where they are strongest near the grid. */
 const remeasureSegments = (profiles: RowProfiles, row: DigitRow): DigitRow => {
   const tolerantProfiles = {
     ...profiles,
-    upper: filterExtreme(profiles.upper, SEGMENT_TOLERANCE_PX, Math.max),
-    lower: filterExtreme(profiles.lower, SEGMENT_TOLERANCE_PX, Math.max),
+    upper: dilateProfile(profiles.upper, SEGMENT_TOLERANCE_PX),
+    lower: dilateProfile(profiles.lower, SEGMENT_TOLERANCE_PX),
   };
   const width = Math.round(row.digitWidth * STRIP_RESOLUTION);
   const cells = row.cells.map(({ right, clutter, score }) => ({

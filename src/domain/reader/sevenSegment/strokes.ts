@@ -33,11 +33,11 @@ const measureRidges = (plane: Plane, axis: Axis, digitHeightPx: number): Plane =
     for (let i = 0; i < length; i++) paddedLine[far + i] = values[first + i * stride];
     paddedLine.fill(paddedLine[far], 0, far).fill(paddedLine[far + length - 1], far + length);
     for (let i = 0; i < length + far + near; i++) {
-      flanks[i] = Math.min(
-        paddedLine[i],
-        paddedLine[i + middle - near],
-        paddedLine[i + far - near],
-      );
+      const nearValue = paddedLine[i];
+      const middleValue = paddedLine[i + middle - near];
+      const farValue = paddedLine[i + far - near];
+      const darker = nearValue < middleValue ? nearValue : middleValue;
+      flanks[i] = darker < farValue ? darker : farValue;
     }
     for (let i = 0; i < length; i++) {
       const value = paddedLine[far + i];
