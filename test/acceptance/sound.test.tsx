@@ -173,6 +173,16 @@ describe('saving', () => {
     expect((await saveEntry(app)).values.relativeLZF).toBeCloseTo(-23.01);
   });
 
+  it('lists the level that was on screen, whatever the sound was before it', async () => {
+    await openSound();
+    await changeControls({ soundToneDbfs: -40 });
+    await advanceTime(2000);
+    await press('Save');
+    await act(async () => router.replace('/log'));
+    await advanceTime(100);
+    expect(screen.getByText('−40.0 dBFS')).toBeVisible();
+  });
+
   it('starts a new measurement at the next point', async () => {
     await openSound();
     await activatePoint('first');

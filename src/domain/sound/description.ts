@@ -13,9 +13,14 @@ import { FREQUENCY_WEIGHTINGS } from './weighting';
 
 const LEVEL_NAME_PATTERN = /^(estimated|relative)(L\w+)$/;
 
-/** In order of preference. */
+/**
+ * In order of preference: the level that was the screen's large number. The Leq of a live reading
+ * also covers the way to the location, so only a timed measurement, which has no level, uses it.
+ */
 const MAIN_VALUE_NAMES = ['estimated', 'relative'].flatMap((prefix) =>
-  FREQUENCY_WEIGHTINGS.map((weighting) => `${prefix}L${weighting}eq`),
+  ['F', 'S', 'eq'].flatMap((suffix) =>
+    FREQUENCY_WEIGHTINGS.map((weighting) => `${prefix}L${weighting}${suffix}`),
+  ),
 );
 
 export const SOUND_FLAGS: Record<SoundFlag, FlagDescription> = {
@@ -69,7 +74,8 @@ export const soundDescription: ToolDescription = {
     if (name === null) return { headline: MISSING_VALUE, change: null, detail: null };
 
     const { label, text, unit } = formatValue(name, values[name], units[name], preferences);
-    const details = 'duration' in values ? [label, formatElapsedTime(values.duration)] : [label];
+    const isTimed = name.endsWith('eq') && 'duration' in values;
+    const details = isTimed ? [label, formatElapsedTime(values.duration)] : [label];
     return { headline: joinUnit(text, unit), change: null, detail: details.join(' · ') };
   },
 };

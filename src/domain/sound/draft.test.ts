@@ -71,10 +71,19 @@ describe('selectSoundResult', () => {
 
 describe('soundDescription', () => {
   it.each([
+    [undefined, '−38.0 dBFS', 'LAF · relative'],
+    [OFFSET, '79.0 dB(A)', 'LAF · estimate'],
+  ])('summarises a live reading by its level (offset %j)', (offset, headline, detail) => {
+    const summary = soundDescription.summarize(createSoundDraft(RESULT, offset), PREFERENCES);
+    expect(summary).toEqual({ headline, change: null, detail });
+  });
+
+  it.each([
     [undefined, '−41.0 dBFS', 'LAeq · relative · 0:42'],
     [OFFSET, '76.0 dB(A)', 'LAeq · estimate · 0:42'],
-  ])('summarises an entry by its Leq (offset %j)', (offset, headline, detail) => {
-    const summary = soundDescription.summarize(createSoundDraft(RESULT, offset), PREFERENCES);
+  ])('summarises a timed measurement by its Leq (offset %j)', (offset, headline, detail) => {
+    const draft = createSoundDraft({ ...RESULT, levelDbfs: null }, offset);
+    const summary = soundDescription.summarize(draft, PREFERENCES);
     expect(summary).toEqual({ headline, change: null, detail });
   });
 
