@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { setActivePoint } from '@/actions/points';
 
 import { seedJob } from '../support/jobs';
+import { confirmTypedReading } from '../support/reader';
 import { advanceTime, createTestServices, press, renderApp } from '../support/renderApp';
 
 const SETTLING_TIME_MS = 1500;
@@ -30,6 +31,15 @@ const CASES = [
       await press('Start 10 s');
       await advanceTime(SETTLING_TIME_MS);
       await press('Stop');
+    },
+    queryResult: () => screen.queryByRole('button', { name: 'Save' }),
+  },
+  {
+    subject: 'a confirmed meter reading',
+    tool: 'reader',
+    measure: async () => {
+      await press('Type a reading');
+      await confirmTypedReading('4512.6');
     },
     queryResult: () => screen.queryByRole('button', { name: 'Save' }),
   },
