@@ -31,6 +31,12 @@ describe('setCalibrations', () => {
     expect(await readValues(services)).toMatchObject({ pitchZero: 1, rollZero: 2 });
   });
 
+  it('counts an emoji in the reference as one character, as the form does', async () => {
+    const reference = '🔧'.repeat(200);
+    await setCalibrations(await createServices(), { luxFactor: 1.2 }, reference);
+    expect(useCalibrationStore.getState().calibrations.luxFactor.reference).toBe(reference);
+  });
+
   it('rejects a reference of 201 characters', async () => {
     await expect(
       setCalibrations(await createServices(), { luxFactor: 1 }, 'x'.repeat(201)),

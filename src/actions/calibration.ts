@@ -12,6 +12,7 @@ import {
   CALIBRATION_KEYS,
   type CalibrationKey,
 } from '@/domain/measurements/measurement';
+import { assertMaxLength } from '@/domain/text/length';
 import type { Services } from '@/services/services';
 import { useCalibrationStore } from '@/stores/calibration.store';
 import { markDataChanged } from '@/stores/data.store';
@@ -51,7 +52,7 @@ const changeCalibrations = async (
   keys: readonly CalibrationKey[],
   replacements: Calibration[],
 ): Promise<UndoCalibrationChange> => {
-  // The ruler scale corrects one density, so it is void once the diagonal changes that density.
+  // The ruler scale corrects one density, so it is invalid once the diagonal changes that density.
   const affectedKeys = keys.includes('screenDiagonalIn') ? [...keys, 'rulerScale' as const] : keys;
   const removed = await replaceCalibrations(services, affectedKeys, replacements);
   return async () => {
@@ -75,12 +76,7 @@ export const setCalibrations = async (
     );
   }
   const reference = referenceText.trim();
-  if (reference.length > MAX_REFERENCE_LENGTH) {
-    throw new InputError(
-      `reference must have at most ${MAX_REFERENCE_LENGTH} characters, received ${reference.length}`,
-      `Shorten the reference to ${MAX_REFERENCE_LENGTH} characters.`,
-    );
-  }
+  assertMaxLength('reference', reference, MAX_REFERENCE_LENGTH);
   const setAt = new Date().toISOString();
   const calibrations = CALIBRATION_KEYS.flatMap((key) => {
     const value = values[key];

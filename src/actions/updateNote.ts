@@ -1,6 +1,6 @@
 import { updateMeasurementNote } from '@/database/measurements';
-import { InputError } from '@/domain/errors';
 import { MAX_NOTE_LENGTH } from '@/domain/measurements/measurement';
+import { assertMaxLength } from '@/domain/text/length';
 import type { Services } from '@/services/services';
 import { markDataChanged } from '@/stores/data.store';
 
@@ -10,13 +10,7 @@ export const updateNote = async (
   text: string,
 ): Promise<void> => {
   const note = text.trim();
-  const characterCount = [...note].length;
-  if (characterCount > MAX_NOTE_LENGTH) {
-    throw new InputError(
-      `note must have at most ${MAX_NOTE_LENGTH} characters, received ${characterCount}`,
-      `Shorten the note to ${MAX_NOTE_LENGTH} characters.`,
-    );
-  }
+  assertMaxLength('note', note, MAX_NOTE_LENGTH);
   await updateMeasurementNote(database, id, note);
   markDataChanged();
 };

@@ -15,6 +15,7 @@ import {
   type Measurement,
   MEASUREMENT_TOOLS,
 } from '@/domain/measurements/measurement';
+import { countCharacters } from '@/domain/text/length';
 import { type Baseline, MAX_BASELINE_NAME_LENGTH } from '@/domain/vibration/baseline';
 
 export const BACKUP_FORMAT = 'plumbline-backup';
@@ -35,9 +36,8 @@ export interface BackupRecords {
   measurements: Measurement;
 }
 
-/** Counts code points, as the database's constraints do. */
 const limitText = (maxLength: number): z.ZodString =>
-  z.string().refine((text) => text.length <= maxLength || [...text].length <= maxLength);
+  z.string().refine((text) => text.length <= maxLength || countCharacters(text) <= maxLength);
 
 const idSchema = z.string().min(1);
 const timestampSchema = z.iso.datetime();

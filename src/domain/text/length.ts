@@ -1,3 +1,5 @@
+import { InputError } from '@/domain/errors';
+
 /** Counts code points, as SQLite's length() does in the tables' constraints. */
 export const countCharacters = (text: string): number => [...text].length;
 
@@ -6,4 +8,14 @@ export const describeExcessLength = (text: string, maxLength: number): string | 
   const characterCount = countCharacters(text);
   if (characterCount <= maxLength) return null;
   return `Use at most ${maxLength} characters. This has ${characterCount}.`;
+};
+
+/** Throws an InputError when `text` is longer than `maxLength`. The user also sees `fieldName`. */
+export const assertMaxLength = (fieldName: string, text: string, maxLength: number): void => {
+  const characterCount = countCharacters(text);
+  if (characterCount <= maxLength) return;
+  throw new InputError(
+    `${fieldName} must have at most ${maxLength} characters, received ${characterCount}`,
+    `Shorten the ${fieldName} to ${maxLength} characters.`,
+  );
 };
