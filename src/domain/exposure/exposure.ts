@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { clamp } from '@/domain/numbers/clamp';
+
 import {
   EXPOSURE_PARAMETERS,
   EXPOSURE_SCALES,
@@ -64,7 +66,7 @@ export const solveExposure = (
 
   const { nominalValues, originIndex } = EXPOSURE_SCALES[solveFor];
   const exactIndex = originIndex - BRIGHTNESS_SIGNS[solveFor] * excessSteps;
-  const index = Math.min(Math.max(exactIndex, 0), nominalValues.length - 1);
+  const index = clamp(exactIndex, 0, nominalValues.length - 1);
   if (index === exactIndex) return { status: 'solved', index };
   const excessStops = (BRIGHTNESS_SIGNS[solveFor] * (index - exactIndex)) / STEPS_PER_STOP;
   return { status: 'outOfRange', index, excessStops };

@@ -17,7 +17,3 @@ export interface JobOverview {
   /** In the job's order, with archived points last. */
   points: PointOverview[];
 }
-
-/** "1 point", "30 points" */
-export const formatPointCount = (count: number): string =>
-  `${count} ${count === 1 ? 'point' : 'points'}`;

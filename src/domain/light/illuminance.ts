@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/numbers/clamp';
+
 export const MAX_LUX = 200_000;
 
 /** The illuminance at EV100 0, for an incident-light meter constant C of 250. */
@@ -25,7 +27,7 @@ export const computeEv100 = (lux: number): number | null =>
 export const computeLux = (ev100: number): number => LUX_AT_EV_ZERO * 2 ** ev100;
 
 export const calibrateLux = (rawLux: number, luxFactor: number): number =>
-  Math.min(Math.max(rawLux * luxFactor, 0), MAX_LUX);
+  clamp(rawLux * luxFactor, 0, MAX_LUX);
 
 export const computeLightLevel = (
   { rawLux, isSaturated }: RawLight,

@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/numbers/clamp';
+
 import { getBottom, getRight, type Point, type Region, type Size } from './region';
 
 /** What the user photographs. Only a display goes through the seven-segment decoder. */
@@ -15,9 +17,6 @@ const GUIDES = {
 
 /** As a share of the photo's shorter edge. */
 const MIN_FRAME_EDGE = 0.03;
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(Math.max(value, min), max);
 
 const centerRegion = ({ width, height }: Size, bounds: Size): Region => ({
   x: (bounds.width - width) / 2,

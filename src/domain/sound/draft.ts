@@ -1,4 +1,5 @@
 import type { Calibration, MeasurementDraft } from '@/domain/measurements/measurement';
+import { type Quantities, splitQuantities } from '@/domain/measurements/quantities';
 
 import { getLevelScale, getLevelSymbols, type LevelScale, RELATIVE_SCALE } from './notation';
 import type { SoundResult } from './result';
@@ -11,33 +12,26 @@ export const createSoundDraft = (
   result: SoundResult,
   splOffset: Calibration | undefined,
 ): MeasurementDraft => {
-  const values: Record<string, number> = {};
-  const units: Record<string, string> = {};
-  const addValue = (name: string, value: number, unit: string): void => {
-    values[name] = value;
-    units[name] = unit;
-  };
-
   const symbols = getLevelSymbols(result.weighting);
-  const addLevels = ({ isEstimate, offsetDb, unit }: LevelScale): void => {
+  const nameLevels = ({ isEstimate, offsetDb, unit }: LevelScale): Quantities => {
     const prefix = isEstimate ? 'estimated' : 'relative';
-    addValue(prefix + symbols.leq, result.leqDbfs + offsetDb, unit);
-    if (result.levelDbfs !== null) {
-      addValue(prefix + symbols.level, result.levelDbfs + offsetDb, unit);
-    }
-    addValue(prefix + symbols.max, result.maxDbfs + offsetDb, unit);
-    addValue(prefix + symbols.min, result.minDbfs + offsetDb, unit);
+    const { leqDbfs, levelDbfs, maxDbfs, minDbfs } = result;
+    return {
+      [prefix + symbols.leq]: [leqDbfs + offsetDb, unit],
+      [prefix + symbols.level]: [levelDbfs === null ? null : levelDbfs + offsetDb, unit],
+      [prefix + symbols.max]: [maxDbfs + offsetDb, unit],
+      [prefix + symbols.min]: [minDbfs + offsetDb, unit],
+    };
   };
-
-  if (splOffset) addLevels(getLevelScale(result.weighting.frequency, splOffset.value));
-  addLevels(RELATIVE_SCALE);
-  if (result.dominantHz !== null) addValue('dominantFrequency', result.dominantHz, 'Hz');
-  addValue('duration', result.durationS, 's');
 
   return {
     tool: 'sound',
-    values,
-    units,
+    ...splitQuantities({
+      ...(splOffset && nameLevels(getLevelScale(result.weighting.frequency, splOffset.value))),
+      ...nameLevels(RELATIVE_SCALE),
+      dominantFrequency: [result.dominantHz, 'Hz'],
+      duration: [result.durationS, 's'],
+    }),
     flags: result.flags,
     calibrationSnapshot: splOffset ? [splOffset] : [],
   };
