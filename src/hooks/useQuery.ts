@@ -10,7 +10,7 @@ export type QueryState<Data> =
 
 /**
  * Runs the memoised `load` while the screen is focused, and again after each database write.
- * The previous result stays during a reload, but never stands in for another `load` function.
+ * The previous result stays during a reload, but is never returned for another `load` function.
  */
 export const useQuery = <Data>(load: () => Promise<Data>): QueryState<Data> => {
   const isFocused = useIsFocused();

@@ -42,7 +42,7 @@ const parseJson = <Value>(
   }
 };
 
-/** A backup that was unpacked and zipped again usually sits inside one directory. */
+/** A backup that was unpacked and zipped again usually has one root directory. */
 const indexEntries = (entries: ZipEntry[]): Map<string, ZipEntry> => {
   const manifestPaths = entries
     .map(({ path }) => path)

@@ -84,7 +84,7 @@ const restoreMeasurements = (
     }
     await insertMeasurements(executor, newMeasurements);
 
-    // Deleting a point keeps its measurements, so a point that comes back regains its history.
+    // Deleting a point keeps its measurements, so a restored point is attached to them again.
     const newIds = new Set(newMeasurements.map(({ id }) => id));
     for (const { id, pointId } of measurements) {
       if (pointId !== null && newPointIds.has(pointId) && !newIds.has(id)) {

@@ -33,7 +33,7 @@ const estimateDcOffset = (samples: Float32Array): number => {
   return windowed.reduce((sum, value) => sum + value, 0) / (samples.length / 2);
 };
 
-/** Measures all weightings at once, so that changing the displayed one loses nothing. */
+/** Measures all weightings in parallel, so that changing the displayed one loses nothing. */
 export const createLevelMeter = (sampleRateHz: number): LevelMeter => {
   const blockLength = Math.round(BLOCK_DURATION_S * sampleRateHz);
   const channels = mapWeightings(() => ({

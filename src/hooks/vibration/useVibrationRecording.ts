@@ -9,7 +9,7 @@ import { getLiveReading, useSensorReading } from '@/hooks/useSensorReading';
 import { useServices } from '@/hooks/useServices';
 import { useWakeLock } from '@/hooks/useWakeLock';
 
-/** Lets the tap on Record die away before the first sample. */
+/** Lets the transient of the tap on Record decay before the first sample. */
 const COUNTDOWN_S = 3;
 
 type Phase =
@@ -99,7 +99,7 @@ export const useVibrationRecording = (windowS: number): VibrationRecording => {
     [phase],
   );
 
-  // After the analysis, so that the phone's own buzz is never in the recording.
+  // After the analysis, so that the haptic signal is never in the recording.
   useEffect(() => {
     if (analysis && !analysis.warnings.includes('interrupted')) haptics.playSuccess();
   }, [analysis, haptics]);
