@@ -1,4 +1,6 @@
 import { probeSensors } from '@/actions/probeSensors';
+import { NewerDatabaseError } from '@/database/migrations';
+import { createDatabase, type Database } from '@/services/database';
 import { createDeviceDatabase } from '@/services/device/database';
 import type { Services } from '@/services/services';
 
@@ -16,13 +18,25 @@ const applyUrlControls = (): void => {
   }
 };
 
+/** The real expo-sqlite, unless a launch fault is simulated. */
+const createBrowserDatabase = (): Database => {
+  const { appFault } = deviceControls.getState();
+  if (appFault === 'databaseFails') {
+    return createDatabase(() => Promise.reject(new Error('Simulated SQLITE_CANTOPEN')));
+  }
+  if (appFault === 'databaseIsNewer') {
+    return createDatabase(() => Promise.reject(new NewerDatabaseError(99)));
+  }
+  return createDeviceDatabase();
+};
+
 export const createBrowserServices = (): Services => {
   applyUrlControls();
   const files = createFakeFiles({
     persistence: browserFilePersistence,
     chooseFile: chooseBrowserFile,
   });
-  const services = createSimulatedServices(createDeviceDatabase(), files, downloadFile);
+  const services = createSimulatedServices(createBrowserDatabase(), files, downloadFile);
   // A phone's sensors change only between launches; the simulator's change at once.
   deviceControls.subscribe(() => probeSensors(services));
   return services;

@@ -38,10 +38,11 @@ export const createFakeSystem = (): FakeSystem => {
       subscribe: (listener) => deviceControls.subscribe(listener),
     },
     haptics: { playTick: countHaptic, playSuccess: countHaptic },
-    getDeviceInfo: () => ({
-      ...PROFILE_DEVICES[deviceControls.getState().profile],
-      appVersion: '1.0.0',
-    }),
+    getDeviceInfo: () => {
+      const { profile, appFault } = deviceControls.getState();
+      if (appFault === 'aboutCrashes') throw new Error('Simulated failure of getDeviceInfo');
+      return { ...PROFILE_DEVICES[profile], appVersion: '1.0.0' };
+    },
     getDecimalSeparator: () => (deviceControls.getState().locale === 'de' ? ',' : '.'),
     createId: () => crypto.randomUUID(),
     copyText: async (text) => {

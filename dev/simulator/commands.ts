@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { chooseBrowserFile } from '../browser/files';
 import { loadAccelerometerReplay } from '../fakes/accelerometer';
 import { loadMicrophoneReplay } from '../fakes/microphone';
+import { loadLargeLog } from '../sampleData/largeLog';
 import { loadSampleJob } from '../sampleData/sampleJob';
 
 export interface Command {
@@ -31,13 +32,20 @@ const REPLAY_COMMANDS = [
   createReplayCommand('Replay a WAV file', loadMicrophoneReplay),
 ];
 
-export const COMMANDS: Command[] = [
-  {
-    label: 'Load sample data',
-    run: async (services) => {
-      await loadSampleJob(services);
-      return 'Sample data loaded';
-    },
+const createDataCommand = (
+  label: string,
+  load: (services: Services) => Promise<void>,
+): Command => ({
+  label,
+  run: async (services) => {
+    await load(services);
+    return 'Sample data loaded';
   },
+});
+
+export const COMMANDS: Command[] = [
+  createDataCommand('Load sample data', loadSampleJob),
+  createDataCommand('Add 1,000 entries', (services) => loadLargeLog(services, 1000)),
+  createDataCommand('Add 100,000 entries', (services) => loadLargeLog(services, 100_000)),
   ...(Platform.OS === 'web' ? REPLAY_COMMANDS : []),
 ];

@@ -12,6 +12,10 @@ defineScene('report', { route: '/report' }, async (page, capture) => {
   await setSimulatorControl(page, 'Report', 'PDF rendering fails', true);
   await tap(page, 'Create PDF');
   await capture('report-failed');
+  await tap(page, 'Dismiss');
+  await runSimulatorCommand(page, 'Add 1,000 entries');
+  await page.getByText(/Too many/).waitFor();
+  await capture('report-too-many');
 });
 
 test('report pages', async ({ page }) => {

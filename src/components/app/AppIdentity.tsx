@@ -10,6 +10,8 @@ export const AppIdentity = () => (
     <AppText variant="title" role="heading" className="mt-2">
       Plumbline
     </AppText>
-    <AppText color="secondary">Engineering field toolkit</AppText>
+    <AppText color="secondary" className="text-center">
+      Engineering field toolkit
+    </AppText>
   </View>
 );

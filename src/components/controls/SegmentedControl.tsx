@@ -47,7 +47,7 @@ export const SegmentedControl = <Value,>({
                 variant="label"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'foreground' : 'secondary'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 className="text-center"
               >
                 {option.label}

@@ -42,7 +42,7 @@ export const Quantity = ({ value, fontSize, alignment = 'start' }: QuantityProps
       aria-label={describeValue(value)}
       className={`max-w-full ${alignment === 'end' ? 'items-end' : 'items-start'}`}
     >
-      <AppText variant="label" color="secondary">
+      <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.6}>
         {label}
       </AppText>
       <View

@@ -7,17 +7,19 @@ interface ValueRowProps {
 }
 
 const MIN_COLUMN_WIDTH_DP = 100;
-/** Of a full-size digit, with a share of the unit. */
-const CHARACTER_WIDTH_DP = 17;
+const HORIZONTAL_PADDING_DP = 48;
 const LARGE_FONT_SCALE = 1.3;
+
+/** At the full font size, from the mean widths of a digit and a unit's letter, plus the gaps. */
+const estimateWidthDp = ({ text, unit = '' }: DisplayValue): number =>
+  12.5 * (text?.length ?? 0) + 8 * unit.length + 12;
 
 /** Secondary values on one card, three to a row; two with large text. */
 export const ValueRow = ({ values }: ValueRowProps) => {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.min(values.length, fontScale > LARGE_FONT_SCALE ? 2 : 3);
-  const longestLength = Math.max(...values.map(({ text }) => text?.length ?? 0));
-  const isCompact =
-    (width - 64) / columnCount < Math.max(MIN_COLUMN_WIDTH_DP, longestLength * CHARACTER_WIDTH_DP);
+  const requiredWidthDp = Math.max(MIN_COLUMN_WIDTH_DP, ...values.map(estimateWidthDp));
+  const isCompact = (width - HORIZONTAL_PADDING_DP) / columnCount < requiredWidthDp;
 
   return (
     <View className="flex-row flex-wrap gap-y-3 rounded-2xl bg-surface py-3 pl-4">

@@ -59,7 +59,7 @@ export const ToolGrid = () => {
   );
 
   return rows.map((toolIds) => (
-    <View key={toolIds[0]} className="max-h-48 grow flex-row gap-2.5">
+    <View key={toolIds[0]} className="max-h-44 grow flex-row gap-2.5">
       {toolIds.map((toolId) => (
         <ToolTile key={toolId} toolId={toolId} isCompact={isCompact} />
       ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +31,9 @@ export const Screen = ({
   ...headerProps
 }: ScreenProps) => {
   const insets = useSafeAreaInsets();
+  // Measured, because a footer such as the ad slot can render nothing.
+  const [hasFooterHeight, setHasFooterHeight] = useState(true);
+  const isFooterVisible = Boolean(footer) && hasFooterHeight;
   return (
     <View
       className="flex-1 flex-row bg-surface"
@@ -44,7 +47,9 @@ export const Screen = ({
       >
         <ScreenHeader {...headerProps} />
         {subheader}
-        <View className="flex-1 bg-background">
+        <View
+          className={`flex-1 border-border bg-background ${isFooterVisible ? 'border-b' : 'border-b-0'}`}
+        >
           <View className="w-full max-w-[820px] flex-1 self-center">
             {isScrollable ? (
               <ScrollView
@@ -60,9 +65,16 @@ export const Screen = ({
             <ToastHost />
           </View>
         </View>
-        {footer ? <View className="w-full max-w-[820px] self-center">{footer}</View> : null}
+        {footer ? (
+          <View
+            className="w-full max-w-[820px] self-center"
+            onLayout={({ nativeEvent }) => setHasFooterHeight(nativeEvent.layout.height > 0)}
+          >
+            {footer}
+          </View>
+        ) : null}
         <View
-          className={footer ? 'bg-surface' : 'bg-background'}
+          className={isFooterVisible ? 'bg-surface' : 'bg-background'}
           style={{ height: insets.bottom }}
         />
       </KeyboardAvoidingView>

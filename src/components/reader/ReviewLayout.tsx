@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 const TWO_COLUMN_MIN_WIDTH_DP = 900;
 /** The bars, the safe areas and the first reading, which stay in view below the photo. */
 const RESERVED_HEIGHT_DP = 430;
-const MIN_PHOTO_HEIGHT_DP = 266;
+const MIN_PHOTO_HEIGHT_DP = 226;
 
 interface ReviewLayoutProps {
   photo: ReactNode;
