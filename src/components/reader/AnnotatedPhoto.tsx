@@ -60,7 +60,7 @@ export const AnnotatedPhoto = ({
     ));
 
   return (
-    <Panel>
+    <Panel minHeight={150}>
       {(viewSize) => (
         <PhotoCrop photo={photo} region={visibleRegion} viewSize={viewSize}>
           {(scale) =>
