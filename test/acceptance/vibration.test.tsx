@@ -7,6 +7,7 @@ import { insertBaseline, listBaselines } from '@/database/baselines';
 import { insertJobs } from '@/database/jobs';
 import { getPoint, insertPoints } from '@/database/points';
 
+import { loadAccelerometerReplay } from '../../dev/fakes/accelerometer';
 import { buildBaseline, buildJob, buildPoint } from '../support/records';
 import {
   advanceTime,
@@ -16,6 +17,7 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
+import { buildRecording } from '../support/vibrationRecording';
 
 const COUNTDOWN_MS = 3000;
 const PURE_TONE = { vibrationHz: 25, vibrationHarmonics: 0, vibrationNoise: 0 };
@@ -174,6 +176,20 @@ describe('a faulty recording', () => {
     await record(10);
     expect(getButton('Low sample rate')).toBeVisible();
     expect(screen.getByLabelText('Velocity: rate too low')).toBeVisible();
+  });
+
+  it('warns of uneven timing and gives no velocity', async () => {
+    const { timestampsS, x, y, z } = buildRecording({
+      durationS: 3,
+      dropFraction: 0.03,
+      deliveryDelayPeriods: 3,
+    });
+    const rows = Array.from(timestampsS, (timeS, index) => [timeS, x[index], y[index], z[index]]);
+    await openVibration();
+    act(() => loadAccelerometerReplay(['time_s,x_mps2,y_mps2,z_mps2', ...rows].join('\n')));
+    await record();
+    expect(getButton('Uneven timing')).toBeVisible();
+    expect(screen.getByLabelText('Velocity: unreliable')).toBeVisible();
   });
 
   it('claims no dominant frequency for a phone at rest', async () => {

@@ -1,7 +1,7 @@
 import { randomLcg, randomNormal } from 'd3-random';
 
 import { STANDARD_GRAVITY_MPS2 } from '@/domain/vector';
-import type { VibrationRecording } from '@/domain/vibration/recording';
+import { getMeanIntervalS, type VibrationRecording } from '@/domain/vibration/recording';
 
 export interface RecordingOptions {
   /** The acceleration on x. Gravity is on z. */
@@ -22,6 +22,11 @@ export const createSine =
   (frequencyHz: number, amplitude = 1, phaseRad = 0) =>
   (timeS: number): number =>
     amplitude * Math.sin(2 * Math.PI * frequencyHz * timeS + phaseRad);
+
+export const addSignals =
+  (...signals: ((timeS: number) => number)[]) =>
+  (timeS: number): number =>
+    signals.reduce((sum, getValue) => sum + getValue(timeS), 0);
 
 /** By default 25 Hz at 1 m/s² amplitude, sampled at 200 Hz for 10 s. */
 export const buildRecording = ({
@@ -70,4 +75,19 @@ export const selectSamples = (
     y: selectValues(y),
     z: selectValues(z),
   };
+};
+
+/** Drops and delays the samples of a regular `recording`, and leaves their values as they are. */
+export const applyTimingFaults = (
+  recording: VibrationRecording,
+  faults: Pick<RecordingOptions, 'dropFraction' | 'deliveryDelayPeriods' | 'seed'>,
+): VibrationRecording => {
+  const rateHz = 1 / getMeanIntervalS(recording.timestampsS);
+  const { timestampsS, x: indices } = buildRecording({
+    ...faults,
+    getX: (timeS) => Math.round(timeS * rateHz),
+    rateHz,
+    durationS: recording.x.length / rateHz,
+  });
+  return { ...selectSamples(recording, Array.from(indices)), timestampsS };
 };

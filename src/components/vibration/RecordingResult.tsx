@@ -45,6 +45,9 @@ export const RecordingResult = ({ analysis, baseline }: RecordingResultProps) =>
   };
   const bandEnd = formatVibrationText('velocityBandEnd', analysis.usableLimitHz, preferences);
   const velocityLabel = values.velocityRms === null ? 'Velocity' : `${VELOCITY_MIN_HZ}–${bandEnd}`;
+  const velocityPlaceholder = analysis.warnings.includes('unevenTiming')
+    ? 'unreliable'
+    : 'rate too low';
 
   return (
     <>
@@ -69,7 +72,7 @@ export const RecordingResult = ({ analysis, baseline }: RecordingResultProps) =>
         values={[
           getValue('peak'),
           { ...getValue('dominantFrequency'), label: 'Dominant', placeholder: 'none' },
-          { ...getValue('velocityRms'), label: velocityLabel, placeholder: 'rate too low' },
+          { ...getValue('velocityRms'), label: velocityLabel, placeholder: velocityPlaceholder },
         ]}
       />
     </>

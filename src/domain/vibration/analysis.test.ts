@@ -1,6 +1,8 @@
 import { randomLcg, randomUniform } from 'd3-random';
 
 import {
+  addSignals,
+  applyTimingFaults,
   buildRecording,
   createSine,
   selectSamples,
@@ -10,10 +12,6 @@ import { analyzeVibration } from './analysis';
 const UNIT_SINE_RMS = Math.SQRT1_2;
 
 const analyze = (options) => analyzeVibration(buildRecording(options));
-const addSignals =
-  (...signals) =>
-  (timeS) =>
-    signals.reduce((sum, getValue) => sum + getValue(timeS), 0);
 const getVelocityMmPerS = (frequencyHz) => (1000 * UNIT_SINE_RMS) / (2 * Math.PI * frequencyHz);
 const listIndices = (recording) => Array.from(recording.x.keys());
 
@@ -121,6 +119,22 @@ describe('velocity', () => {
     );
   });
 
+  it('is not raised by dropping 10% of the samples of white noise', () => {
+    const intact = buildRecording({ getX: () => 0, noiseMps2: 1, rateHz: 400, durationS: 60 });
+    const faulty = applyTimingFaults(intact, { dropFraction: 0.1, seed: 2 });
+    expectWithinOnePercent(
+      analyzeVibration(faulty).velocityRmsMmPerS,
+      analyzeVibration(intact).velocityRmsMmPerS,
+    );
+  });
+
+  it('is kept when events are delivered once per 60 Hz frame', () => {
+    const recording = buildRecording({ getX: createSine(57.4) });
+    const timestampsS = recording.timestampsS.map((timeS) => Math.ceil(60 * timeS) / 60);
+    const { velocityRmsMmPerS } = analyzeVibration({ ...recording, timestampsS });
+    expectWithinOnePercent(velocityRmsMmPerS, getVelocityMmPerS(57.4));
+  });
+
   it('is absent when samples are 200 ms apart', () => {
     expect(analyze({ getX: createSine(1), rateHz: 5 }).velocityRmsMmPerS).toBeNull();
   });
@@ -144,6 +158,55 @@ describe.each([
       analyzeTone(frequencyHz).velocityRmsMmPerS,
       getVelocityMmPerS(frequencyHz),
     );
+  });
+});
+
+describe('with samples dropped and timestamps taken at delivery', () => {
+  const SEEDS = [1, 2, 3, 4, 5];
+  const getErrorPercent = (actual, expected) => 100 * Math.abs(actual / expected - 1);
+  const analyzeTone = (frequencyHz, options) =>
+    analyze({ getX: createSine(frequencyHz), deliveryDelayPeriods: 0.4, ...options });
+
+  describe.each([
+    [70, 200, 0.001],
+    [57.4, 200, 0.01],
+    [24.7, 200, 0.1],
+    [24.7, 100, 0.05],
+    [57.4, 403.7, 0.05],
+    [24.7, 500, 0.05],
+  ])('a %p Hz tone at %p Hz with a drop fraction of %p', (frequencyHz, rateHz, dropFraction) => {
+    const analyses = SEEDS.map((seed) => analyzeTone(frequencyHz, { rateHz, dropFraction, seed }));
+
+    it('has its velocity within 5%', () => {
+      const errorsPercent = analyses.map(({ velocityRmsMmPerS }) =>
+        getErrorPercent(velocityRmsMmPerS, getVelocityMmPerS(frequencyHz)),
+      );
+      expect(Math.max(...errorsPercent)).toBeLessThan(5);
+    });
+
+    it('has its amplitude within 3%', () => {
+      const errorsPercent = analyses.map(({ peaks }) =>
+        getErrorPercent(peaks[0].rmsMps2, UNIT_SINE_RMS),
+      );
+      expect(Math.max(...errorsPercent)).toBeLessThan(3);
+    });
+  });
+
+  it('keeps the velocity when every 50th sample is dropped', () => {
+    const recording = buildRecording({ getX: createSine(41.7), deliveryDelayPeriods: 0.2 });
+    const indices = listIndices(recording).filter((index) => index % 50 !== 0);
+    const { velocityRmsMmPerS } = analyzeVibration(selectSamples(recording, indices));
+    expectWithinOnePercent(velocityRmsMmPerS, getVelocityMmPerS(41.7));
+  });
+
+  it.each([
+    ['a 70 Hz tone with 5% dropped', 70, { dropFraction: 0.05 }],
+    ['delays that hide the clock', 24.7, { dropFraction: 0.03, deliveryDelayPeriods: 3 }],
+  ])('withholds the velocity of %s, and says why', (_, frequencyHz, options) => {
+    expect(analyzeTone(frequencyHz, options)).toMatchObject({
+      velocityRmsMmPerS: null,
+      warnings: expect.arrayContaining(['unevenTiming']),
+    });
   });
 });
 

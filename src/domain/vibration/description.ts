@@ -43,6 +43,11 @@ export const VIBRATION_FLAGS: Record<VibrationWarning, FlagDescription> = {
     explanation:
       'Some samples were missing, which makes the spectrum and the velocity less certain. Close other apps and record again.',
   },
+  unevenTiming: {
+    label: 'Uneven timing',
+    explanation:
+      'The phone delivered its samples too unevenly for a reliable velocity, so none is given, and the peaks in the spectrum may read low. RMS and peak are not affected. Close other apps and record again, for longer if you can.',
+  },
   baselineRateDiffers: {
     label: 'Baseline rate differs',
     explanation:

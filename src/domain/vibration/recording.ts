@@ -62,6 +62,15 @@ export const splitAtGaps = (timesS: Float64Array, maxIntervalS: number): IndexRa
   return [...ranges, { start, end: length }];
 };
 
+/** Divides `length` indices into blocks of equal length, none longer than `maxBlockLength`. */
+export const splitIntoBlocks = (length: number, maxBlockLength: number): IndexRange[] => {
+  const blockCount = Math.ceil(length / maxBlockLength);
+  return Array.from({ length: blockCount }, (_, block) => ({
+    start: Math.floor((block * length) / blockCount),
+    end: Math.floor(((block + 1) * length) / blockCount),
+  }));
+};
+
 const isFiniteSample = ({ timestampsS, x, y, z }: VibrationRecording, index: number): boolean =>
   Number.isFinite(timestampsS[index] + x[index] + y[index] + z[index]);
 

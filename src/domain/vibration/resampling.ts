@@ -10,7 +10,9 @@ import {
   getMedianIntervalS,
   MIN_GAP_PERIODS,
   sliceSignal,
+  splitIntoBlocks,
 } from './recording';
+import { estimateNoiseVariance } from './statistics';
 import type { Tone } from './tones';
 import { findToneFrequenciesHz, fitTones, MAX_TONE_BLOCK_LENGTH } from './tones';
 
@@ -25,6 +27,10 @@ export interface UniformSignal {
   periodS: number;
   /** The grid points that lie in a gap. Their values are zero. */
   gaps: IndexRange[];
+  /** The noise that the fitted tones leave, in (m/s²)². Blocks that needed no resampling add none. */
+  residualVariance: number;
+  /** The part of `residualVariance` that falls on interpolated points. */
+  interpolatedVariance: number;
 }
 
 interface Grid {
@@ -132,26 +138,22 @@ const correctTone = (
   }
 };
 
-const splitIntoBlocks = (length: number): IndexRange[] => {
-  const blockCount = Math.ceil(length / MAX_TONE_BLOCK_LENGTH);
-  return Array.from({ length: blockCount }, (_, block) => ({
-    start: Math.floor((block * length) / blockCount),
-    end: Math.floor(((block + 1) * length) / blockCount),
-  }));
-};
-
 export const resampleUniformly = (signal: Signal): UniformSignal => {
   const { timesS } = signal;
   const grid = createGrid(timesS);
   const { periodS } = grid;
-  if (isOnGrid(timesS, grid)) return { axes: signal.axes, periodS, gaps: [] };
+  if (isOnGrid(timesS, grid)) {
+    return { axes: signal.axes, periodS, gaps: [], residualVariance: 0, interpolatedVariance: 0 };
+  }
 
   const mapping = mapToGrid(timesS, grid);
-  const { indices, inexactIndices, gaps } = mapping;
+  const { indices, weights, inexactIndices, gaps } = mapping;
   const axes = signal.axes.map((axis) => interpolateAxis(axis, mapping));
 
+  let residualVariance = 0;
+  let interpolatedVariance = 0;
   let nextRank = 0;
-  for (const { start, end } of splitIntoBlocks(grid.length)) {
+  for (const { start, end } of splitIntoBlocks(grid.length, MAX_TONE_BLOCK_LENGTH)) {
     const firstRank = nextRank;
     while (inexactIndices[nextRank] < end) nextRank++;
     const points = inexactIndices.slice(firstRank, nextRank);
@@ -159,8 +161,13 @@ export const resampleUniformly = (signal: Signal): UniformSignal => {
 
     const blockAxes = axes.map((axis) => axis.subarray(start, end));
     const blockSamples = sliceSignal(signal, { start: indices[start], end: indices[end - 1] + 2 });
-    const { tones } = fitTones(blockSamples, findToneFrequenciesHz(blockAxes, periodS));
+    const { tones, residuals } = fitTones(blockSamples, findToneFrequenciesHz(blockAxes, periodS));
     for (const tone of tones) correctTone(axes, points, tone, { timesS, grid, mapping });
+
+    const variance = residuals.reduce((sum, residual) => sum + estimateNoiseVariance(residual), 0);
+    const interpolatedCount = points.filter((point) => !Number.isInteger(weights[point])).length;
+    residualVariance += (variance * (end - start)) / grid.length;
+    interpolatedVariance += (variance * interpolatedCount) / grid.length;
   }
-  return { axes, periodS, gaps };
+  return { axes, periodS, gaps, residualVariance, interpolatedVariance };
 };

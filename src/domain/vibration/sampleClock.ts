@@ -2,127 +2,83 @@
  * Some phones sample on a steady clock but stamp each event when it is delivered. That jitter is
  * not in the signal, and trusting it costs a 57 Hz tone 14% of its amplitude at 200 Hz.
  */
-import type { IndexRange, Signal } from './recording';
-import { getMeanIntervalS, MIN_GAP_PERIODS, sliceSignal, splitAtGaps } from './recording';
+import type { Signal } from './recording';
+import {
+  getMeanIntervalS,
+  getMedianIntervalS,
+  MIN_GAP_PERIODS,
+  sliceSignal,
+  splitAtGaps,
+} from './recording';
 import { resampleUniformly } from './resampling';
-import { computeMean, computeSumOfSquares } from './statistics';
+import { computeSumOfSquares } from './statistics';
+import type { SampleTimes } from './steadyClock';
+import { fitSteadyClocks } from './steadyClock';
 import { findToneFrequenciesHz, fitTones, MAX_TONE_BLOCK_LENGTH } from './tones';
-
-const BLOCK_LENGTH = 64;
-const MIN_BLOCK_COUNT = 3;
-
-// A dropped sample shifts every later block by one period, which exceeds this on one side.
-const MAX_BLOCK_DEVIATION_PERIODS = 0.35;
-
-// Between successive intervals: −0.5 for independent jitter, and 0 for random dropouts.
-const MAX_JITTER_CORRELATION = -0.15;
 
 const MAX_DELIVERY_DELAY_S = 0.05;
 const NEGLIGIBLE_JITTER_PERIODS = 0.02;
 
-/** Sample `index` of the range was taken at `originS + index × periodS`. */
-interface SteadyClock extends IndexRange {
-  originS: number;
-  periodS: number;
-}
+// Broadband vibration fits any times equally well, so a later candidate must win by a margin.
+const MAX_FIT_ERROR_RATIO = 0.9;
 
-/** A late timestamp lengthens one interval and shortens the next; a dropped sample shortens none. */
-const hasJitter = (timesS: Float64Array): boolean => {
-  const meanIntervalS = getMeanIntervalS(timesS);
+// Samples taken anywhere within their own period stay below this. More is delivery delay.
+const MAX_SAMPLING_JITTER_VARIANCE = 0.12;
+
+/** The mean square distance, in periods, of each interval from a whole number of periods. */
+const computeJitterVariance = (timesS: Float64Array): number => {
+  // Events that arrive in bursts have a median interval of zero.
+  const periodS = getMedianIntervalS(timesS) || getMeanIntervalS(timesS);
   const { length } = timesS;
-  let variance = 0;
-  let covariance = 0;
-  let previousExcessS = 0;
+  let sum = 0;
   for (let index = 1; index < length; index++) {
-    const excessS = timesS[index] - timesS[index - 1] - meanIntervalS;
-    variance += excessS * excessS;
-    covariance += excessS * previousExcessS;
-    previousExcessS = excessS;
+    const periods = (timesS[index] - timesS[index - 1]) / periodS;
+    const deviation = periods - (periods < 1.5 ? 1 : Math.round(periods));
+    sum += deviation * deviation;
   }
-  return covariance < MAX_JITTER_CORRELATION * variance;
+  return periodS > 0 ? sum / length : 0;
 };
 
-const getBlockCenter = (block: number): number => (block + 0.5) * BLOCK_LENGTH - 0.5;
-
-/** The time at the center of each block, from the half of its samples that were least delayed. */
-const estimateBlockTimesS = (timesS: Float64Array): Float64Array => {
-  const intervalS = getMeanIntervalS(timesS);
-  const center = getBlockCenter(0);
-  const estimatesS = new Float64Array(BLOCK_LENGTH);
-  return Float64Array.from({ length: timesS.length / BLOCK_LENGTH }, (_, block) => {
-    const start = block * BLOCK_LENGTH;
-    for (let index = 0; index < BLOCK_LENGTH; index++) {
-      estimatesS[index] = timesS[start + index] - (index - center) * intervalS;
-    }
-    return computeMean(estimatesS.sort().subarray(0, BLOCK_LENGTH / 2));
-  });
-};
-
-/** Fits a least-squares line to the blocks of `range`, and bisects the range until one fits. */
-const findSteadyClocks = (blockTimesS: Float64Array, range: IndexRange): SteadyClock[] => {
-  const firstBlock = range.start / BLOCK_LENGTH;
-  const timesS = blockTimesS.subarray(firstBlock, Math.floor(range.end / BLOCK_LENGTH));
-  if (timesS.length < MIN_BLOCK_COUNT) return [];
-
-  const meanTimeS = computeMean(timesS);
-  const meanIndex = getBlockCenter(firstBlock + (timesS.length - 1) / 2);
-  const offsets = timesS.map((_, block) => getBlockCenter(firstBlock + block) - meanIndex);
-  const covariance = offsets.reduce((sum, offset, i) => sum + offset * (timesS[i] - meanTimeS), 0);
-  const periodS = covariance / computeSumOfSquares(offsets);
-
-  const isSteady = timesS.every(
-    (timeS, block) =>
-      Math.abs(timeS - meanTimeS - offsets[block] * periodS) <
-      MAX_BLOCK_DEVIATION_PERIODS * periodS,
-  );
-  if (isSteady) return [{ ...range, originS: meanTimeS - meanIndex * periodS, periodS }];
-
-  const middle = range.start + (timesS.length >> 1) * BLOCK_LENGTH;
-  return [
-    ...findSteadyClocks(blockTimesS, { start: range.start, end: middle }),
-    ...findSteadyClocks(blockTimesS, { start: middle, end: range.end }),
-  ];
-};
-
-/** The sum of squares that the signal's strongest tones leave unexplained. Wrong times raise it. */
+/** The sum of squares that the strongest tones of an excerpt leave unexplained. Wrong times raise it. */
 const computeToneFitError = (signal: Signal): number => {
-  const { axes, periodS } = resampleUniformly(signal);
-  const { residuals } = fitTones(signal, findToneFrequenciesHz(axes, periodS));
+  const start = Math.max(0, (signal.timesS.length - MAX_TONE_BLOCK_LENGTH) >> 1);
+  const excerpt = sliceSignal(signal, { start, end: start + MAX_TONE_BLOCK_LENGTH });
+  const { axes, periodS } = resampleUniformly(excerpt);
+  const { residuals } = fitTones(excerpt, findToneFrequenciesHz(axes, periodS));
   return residuals.reduce((sum, residual) => sum + computeSumOfSquares(residual), 0);
 };
 
-/** Tests on an excerpt whether the clock fits the signal's tones as well as the timestamps do. */
-const isClockConfirmed = (segment: Signal, clock: SteadyClock): boolean => {
-  const length = Math.min(clock.end - clock.start, MAX_TONE_BLOCK_LENGTH);
-  const start = (clock.start + clock.end - length) >> 1;
-  const { timesS, axes } = sliceSignal(segment, { start, end: start + length });
-  const clockTimesS = timesS.map((_, index) => clock.originS + (start + index) * clock.periodS);
+const selectBestFit = (candidates: SampleTimes[], axes: Float64Array[]): SampleTimes => {
+  if (candidates.length === 1) return candidates[0];
+  return candidates
+    .map((times) => ({ times, fitError: computeToneFitError({ timesS: times.timesS, axes }) }))
+    .reduce((best, next) => (next.fitError < MAX_FIT_ERROR_RATIO * best.fitError ? next : best))
+    .times;
+};
 
-  const maxJitterS = NEGLIGIBLE_JITTER_PERIODS * clock.periodS;
-  if (timesS.every((timeS, index) => Math.abs(timeS - clockTimesS[index]) < maxJitterS))
-    return true;
+const recoverSegmentTimes = ({ timesS, axes }: Signal): SampleTimes => {
+  const timestamps = { timesS, errorVariance: computeJitterVariance(timesS) };
+  if (timestamps.errorVariance < NEGLIGIBLE_JITTER_PERIODS ** 2) return timestamps;
 
-  return (
-    computeToneFitError({ timesS: clockTimesS, axes }) <= computeToneFitError({ timesS, axes })
-  );
+  const clocks = fitSteadyClocks(timesS);
+  if (clocks.length === 0) return timestamps;
+  if (timestamps.errorVariance > MAX_SAMPLING_JITTER_VARIANCE) return selectBestFit(clocks, axes);
+
+  // Timestamps that fit better than a clock with no doubtful tick are the true sample times.
+  const errorVariance = clocks[0].errorVariance === 0 ? 0 : timestamps.errorVariance;
+  return selectBestFit([...clocks, { timesS, errorVariance }], axes);
 };
 
 /** Returns when each sample was taken: a steady clock's times where one fits, else the timestamps. */
-export const recoverSampleTimesS = (signal: Signal): Float64Array => {
-  const recoveredTimesS = signal.timesS.slice();
+export const recoverSampleTimes = (signal: Signal): SampleTimes => {
+  const timesS = new Float64Array(signal.timesS.length);
   const minGapS = Math.max(MAX_DELIVERY_DELAY_S, MIN_GAP_PERIODS * getMeanIntervalS(signal.timesS));
 
+  let errorVariance = 0;
   for (const range of splitAtGaps(signal.timesS, minGapS)) {
-    const segment = sliceSignal(signal, range);
-    if (!hasJitter(segment.timesS)) continue;
-    const segmentTimesS = recoveredTimesS.subarray(range.start, range.end);
-    const blockTimesS = estimateBlockTimesS(segment.timesS);
-    for (const clock of findSteadyClocks(blockTimesS, { start: 0, end: segmentTimesS.length })) {
-      if (!isClockConfirmed(segment, clock)) continue;
-      const { start, end, originS, periodS } = clock;
-      for (let index = start; index < end; index++)
-        segmentTimesS[index] = originS + index * periodS;
-    }
+    const recovered = recoverSegmentTimes(sliceSignal(signal, range));
+    timesS.set(recovered.timesS, range.start);
+    errorVariance += (recovered.errorVariance * recovered.timesS.length) / timesS.length;
   }
-  return recoveredTimesS;
+  return { timesS, errorVariance };
 };

@@ -30,7 +30,7 @@ export interface VibrationPeak {
 }
 
 /** The sum of the three axes' power spectra. */
-interface PowerSpectrum {
+export interface PowerSpectrum {
   power: Float64Array;
   binWidthHz: number;
   resolutionHz: number;
@@ -95,19 +95,6 @@ export const findVibrationPeaks = (spectrum: PowerSpectrum): VibrationPeak[] => 
     ({ rmsMps2 }) =>
       rmsMps2 >= Math.max(MIN_PEAK_RMS_MPS2, minRelativeAmplitude * peaks[0].rmsMps2),
   );
-};
-
-/** Integrates in the frequency domain: velocity = acceleration / (2πf) in each bin of the band. */
-export const computeVelocityRmsMmPerS = (
-  { power, binWidthHz, bandScale }: PowerSpectrum,
-  minHz: number,
-  maxHz: number,
-): number => {
-  const lastBin = Math.floor(maxHz / binWidthHz);
-  let sum = 0;
-  for (let bin = Math.ceil(minHz / binWidthHz); bin <= lastBin; bin++)
-    sum += power[bin] / (bin * bin);
-  return (1000 * Math.sqrt(sum * bandScale)) / (2 * Math.PI * binWidthHz);
 };
 
 /** Reduces the spectrum to a few hundred points. Each keeps its largest bin, so no peak is lost. */

@@ -22,6 +22,34 @@ export const computeSumOfSquares = (values: Float64Array): number => {
   return sum;
 };
 
+/** The least-squares line y = intercept + slope × x. */
+export const fitLine = (x: Float64Array, y: Float64Array): { intercept: number; slope: number } => {
+  const { length } = x;
+  const meanX = computeMean(x);
+  const meanY = computeMean(y);
+  let covariance = 0;
+  let variance = 0;
+  for (let index = 0; index < length; index++) {
+    const offset = x[index] - meanX;
+    covariance += offset * (y[index] - meanY);
+    variance += offset * offset;
+  }
+  const slope = covariance / variance;
+  return { intercept: meanY - slope * meanX, slope };
+};
+
+/** The variance of white noise in `values`, from second differences, which slow sway does not reach. */
+export const estimateNoiseVariance = (values: Float64Array): number => {
+  const { length } = values;
+  let sum = 0;
+  for (let index = 2; index < length; index++) {
+    const difference = values[index] - 2 * values[index - 1] + values[index - 2];
+    sum += difference * difference;
+  }
+  // The weights 1, −2 and 1 multiply the variance by 6.
+  return sum / (6 * length);
+};
+
 const removeMean = (values: Float64Array): Float64Array => {
   const { length } = values;
   const mean = computeMean(values);

@@ -7,6 +7,7 @@ export type VibrationWarning =
   | 'clipping'
   | 'impact'
   | 'gaps'
+  | 'unevenTiming'
   | 'baselineRateDiffers';
 
 export const MIN_SAMPLE_RATE_HZ = 50;
@@ -55,6 +56,7 @@ interface RecordingQuality {
   isClipped: boolean;
   crestFactor: number | null;
   hasGap: boolean;
+  isVelocityWithheld: boolean;
   /** The share of the sensor clock's ticks that delivered no sample. */
   missingFraction: number;
 }
@@ -65,6 +67,7 @@ export const listWarnings = (quality: RecordingQuality): VibrationWarning[] => {
   if (quality.isClipped) warnings.push('clipping');
   if ((quality.crestFactor ?? 0) > MAX_STEADY_CREST_FACTOR) warnings.push('impact');
   if (quality.hasGap || quality.missingFraction > MAX_MISSING_FRACTION) warnings.push('gaps');
+  if (quality.isVelocityWithheld) warnings.push('unevenTiming');
   if (quality.hasPeakAboveUsableBand) warnings.push('peakNearNyquist');
   return warnings;
 };
