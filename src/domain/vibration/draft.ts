@@ -1,4 +1,5 @@
 import type { BaselineSnapshot, MeasurementDraft } from '@/domain/measurements/measurement';
+import { splitQuantities } from '@/domain/measurements/quantities';
 
 import type { VibrationAnalysis } from './analysis';
 import { VELOCITY_MIN_HZ } from './analysis';
@@ -46,17 +47,13 @@ export const createVibrationDraft = (
   analysis: VibrationAnalysis,
   baseline: Baseline | null,
 ): MeasurementDraft => {
-  const values: MeasurementDraft['values'] = {};
-  const units: MeasurementDraft['units'] = {};
-  for (const [name, value] of Object.entries(getVibrationValues(analysis, baseline))) {
-    if (value === null) continue;
-    values[name] = value;
-    units[name] = VIBRATION_VALUES[name as VibrationValueName].unit;
-  }
+  const quantities = Object.entries(getVibrationValues(analysis, baseline)).map(([name, value]) => [
+    name,
+    [value, VIBRATION_VALUES[name as VibrationValueName].unit],
+  ]);
   return {
     tool: 'vibration',
-    values,
-    units,
+    ...splitQuantities(Object.fromEntries(quantities)),
     flags: listComparisonWarnings(analysis, baseline),
     baselineId: baseline?.id ?? null,
     baselineSnapshot: baseline && createSnapshot(baseline),
