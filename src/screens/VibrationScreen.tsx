@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { navigateBack } from '@/components/layout/ScreenHeader';
 import { NoteSheet } from '@/components/log/NoteSheet';
 import { ToolLayout } from '@/components/tools/ToolLayout';
 import { BaselineNameSheet } from '@/components/vibration/BaselineNameSheet';
@@ -18,15 +20,20 @@ export const VibrationScreen = () => {
   const [windowS] = useSetting('vibrationWindowS');
   const session = useVibrationSession(windowS);
   const [openSheet, setOpenSheet] = useState<VibrationSheet | null>(null);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const closeSheet = (): void => setOpenSheet(null);
 
   const { state, baseline } = session;
   const isRunning = state.status === 'countdown' || state.status === 'recording';
-  useBackHandler(isRunning ? session.reset : null);
+  const isUnsaved = state.status === 'finished' && session.savedId === null && !session.isBaseline;
+  const confirmLeaving = (): void => setIsConfirmingLeave(true);
+  const leaveHandler = isUnsaved ? confirmLeaving : null;
+  useBackHandler(isRunning ? session.reset : leaveHandler);
 
   return (
     <ToolLayout
       toolId="vibration"
+      leadingAction={{ icon: 'arrow-left', label: 'Back', onPress: leaveHandler ?? navigateBack }}
       actions={[
         {
           icon: 'playlist-edit',
@@ -55,6 +62,16 @@ export const VibrationScreen = () => {
           initialName={session.suggestedBaselineName}
           onSubmit={session.setAsBaseline}
           onClose={closeSheet}
+        />
+      )}
+      {isConfirmingLeave && (
+        <ConfirmSheet
+          title="Discard this recording?"
+          message="It has not been saved to the log."
+          confirmLabel="Discard"
+          failureMessage="The recording was not discarded."
+          onConfirm={navigateBack}
+          onClose={() => setIsConfirmingLeave(false)}
         />
       )}
     </ToolLayout>

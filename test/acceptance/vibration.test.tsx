@@ -140,6 +140,21 @@ describe('a recording', () => {
     expect(getButton('Record')).toBeVisible();
   });
 
+  it('asks before Back discards an unsaved result', async () => {
+    await openVibration();
+    await record();
+    await press('Back');
+    expect(screen.getByText('Discard this recording?')).toBeVisible();
+  });
+
+  it('lets Back leave at once when the result is saved', async () => {
+    const app = await openVibration();
+    await record();
+    await press('Save');
+    await press('Back');
+    expect(app.getPathname()).toBe('/');
+  });
+
   it('leaves no subscription or wake lock when the screen closes', async () => {
     const { services } = await openVibration({ route: '/' });
     const { accelerometer } = services.sensors;
