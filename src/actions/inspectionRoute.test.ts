@@ -96,7 +96,7 @@ it('resumes at the first pending point', async () => {
 
 it('goes back to the point when its save is undone', async () => {
   const { services, listStatuses } = await startRoute();
-  await undoSave(services, await saveMeasurement(services, LIGHT_DRAFT));
+  await undoSave(services, await saveMeasurement(services, LIGHT_DRAFT), true);
   expect([getActivePointName(), (await listStatuses())[0]]).toEqual(['A', 'pending']);
 });
 

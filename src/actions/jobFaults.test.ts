@@ -47,7 +47,7 @@ beforeEach(() => jest.useFakeTimers());
 
 it.each([
   ['save', (services) => saveMeasurement(services, LIGHT_DRAFT)],
-  ['undo', (services) => undoSave(services, MEASUREMENT)],
+  ['undo', (services) => undoSave(services, MEASUREMENT, true)],
   ['baseline creation', (services) => createBaseline(services, 'Fan', ANALYSIS, 'id-3')],
   ['baseline renaming', (services) => renameBaseline(services, BASELINE_ID, 'Fan')],
   ['baseline deletion', (services) => deleteBaseline(services, BASELINE_ID)],

@@ -7,6 +7,7 @@ import { createStorageServices } from '../../test/support/storageServices';
 import { createJob, deleteJob, setJobArchived } from './jobs';
 import { addPoints, deletePoint, movePoint, setActivePoint, updatePoint } from './points';
 import { saveMeasurement } from './saveMeasurement';
+import { undoSave } from './undoSave';
 
 const createJobWithPoints = async () => {
   const services = await createStorageServices();
@@ -57,6 +58,14 @@ it('saves without a point after the active point was deleted', async () => {
   const { services, points } = await createJobWithPoints();
   await deletePoint(services, points[0].id);
   expect((await saveMeasurement(services, LIGHT_DRAFT)).pointId).toBeNull();
+});
+
+it('keeps a newly chosen point when a save outside a route is undone', async () => {
+  const { services, points } = await createJobWithPoints();
+  const measurement = await saveMeasurement(services, LIGHT_DRAFT);
+  await setActivePoint(services, points[1].id);
+  await undoSave(services, measurement, false);
+  expect(useJobsStore.getState().activePoint.point.name).toBe('B');
 });
 
 it('hides every job element once the only job is archived', async () => {

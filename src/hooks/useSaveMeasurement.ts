@@ -41,7 +41,7 @@ const confirmSave = (
   const undo = async (): Promise<void> => {
     const nextTool = useJobsStore.getState().activePoint?.point.tool;
     try {
-      await undoSave(services, measurement);
+      await undoSave(services, measurement, isOnRoute);
     } catch (error) {
       showToast({ tone: 'error', message: describeError(error, 'The entry is still in the log.') });
       return;
