@@ -14,6 +14,8 @@ import { useServices } from './useServices';
 
 export type SensorState<Reading> = LiveState<Reading> | { status: 'notFitted' };
 
+export type SensorStatus = SensorState<unknown>['status'];
+
 const ON_CHANGE_SENSORS: readonly SensorId[] = ['light', 'temperature', 'humidity'];
 
 const NOT_FITTED = { status: 'notFitted' } as const;

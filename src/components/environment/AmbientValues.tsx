@@ -2,8 +2,8 @@ import { ValueRow } from '@/components/display/ValueRow';
 import { createDisplayValue } from '@/components/tools/displayValues';
 import { environmentDescription } from '@/domain/environment/description';
 import type { EnvironmentReading } from '@/domain/environment/draft';
-import type { SensorStatus } from '@/hooks/environment/useEnvironmentReading';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
+import type { SensorStatus } from '@/hooks/useSensorReading';
 
 interface AmbientValuesProps {
   reading: EnvironmentReading;

@@ -9,7 +9,7 @@ import {
   type LevelValueName,
 } from '@/domain/level/reading';
 import type { DisplayPreferences } from '@/domain/preferences';
-import type { SensorStatus } from '@/hooks/level/useLevelReading';
+import type { SensorStatus } from '@/hooks/useSensorReading';
 
 export interface LevelDisplayValues {
   angle: DisplayValue;

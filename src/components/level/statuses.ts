@@ -2,7 +2,7 @@ import type { Status } from '@/components/tools/StatusIndicators';
 import { levelDescription } from '@/domain/level/description';
 import { isEdgePose, POSE_LABELS, type PoseMode } from '@/domain/level/pose';
 import type { LevelReading } from '@/domain/level/reading';
-import type { SensorStatus } from '@/hooks/level/useLevelReading';
+import type { SensorStatus } from '@/hooks/useSensorReading';
 
 const FLAT_EXPLANATION =
   'Pitch is positive with the top edge raised, and roll with the right edge lowered. The bubble moves to the high side. Stand the phone on an edge for a tube level.';

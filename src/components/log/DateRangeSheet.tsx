@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { Sheet } from '@/components/layout/Sheet';
+import { formatDate } from '@/domain/dates';
 import {
   type DateRange,
   findDatePreset,
@@ -56,7 +57,7 @@ export const DateRangeSheet = ({ range, onSelect, onClose }: DateRangeSheetProps
       title={title}
       icon={end === 'fromDate' ? 'calendar-start' : 'calendar-end'}
       color={picker?.end === end ? 'accent' : undefined}
-      value={draft[end] ? format(parseISO(draft[end]), 'd MMM yyyy') : 'Any'}
+      value={draft[end] ? formatDate(parseISO(draft[end])) : 'Any'}
       onPress={() => openPicker(end)}
     />
   );

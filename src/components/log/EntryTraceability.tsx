@@ -1,9 +1,8 @@
-import { format } from 'date-fns';
-
 import { ListRow } from '@/components/display/ListRow';
 import { Section } from '@/components/display/Section';
 import { CALIBRATION_DEFINITIONS, formatCalibration } from '@/domain/calibration/definitions';
 import { formatProvenance } from '@/domain/calibration/provenance';
+import { formatDate } from '@/domain/dates';
 import type { BaselineSnapshot, Measurement } from '@/domain/measurements/measurement';
 import { formatVibrationText } from '@/domain/vibration/description';
 import { VIBRATION_VALUES, type VibrationValueName } from '@/domain/vibration/values';
@@ -33,7 +32,7 @@ const BaselineSection = ({ snapshot, isDeleted }: BaselineSectionProps) => {
     <Section title="Baseline">
       <ListRow
         title={snapshot.name}
-        subtitle={`Set ${format(snapshot.createdAt, 'd MMM yyyy')}${isDeleted ? ' · since deleted' : ''}`}
+        subtitle={`Set ${formatDate(snapshot.createdAt)}${isDeleted ? ' · since deleted' : ''}`}
       />
       {values.map(([name, value]) => (
         <DetailRow

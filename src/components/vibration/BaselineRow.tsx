@@ -1,9 +1,9 @@
-import { format } from 'date-fns';
 import { Pressable, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
 import { AppText } from '@/components/display/AppText';
 import { Icon } from '@/components/display/Icon';
+import { formatDate } from '@/domain/dates';
 import type { Baseline } from '@/domain/vibration/baseline';
 import { formatVibrationText, summarizeBaseline } from '@/domain/vibration/description';
 import { useDisplayPreferences } from '@/hooks/useDisplayPreferences';
@@ -55,7 +55,7 @@ export const BaselineRow = ({ baseline, onPress }: BaselineRowProps) => {
           {summarizeBaseline(baseline, preferences)}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {format(baseline.createdAt, 'd MMM yyyy')} · {sampleRate} rate
+          {formatDate(baseline.createdAt)} · {sampleRate} rate
         </AppText>
       </View>
       <Icon name="dots-vertical" color="secondary" size={22} />

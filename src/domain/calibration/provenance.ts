@@ -1,7 +1,6 @@
-import { format } from 'date-fns';
-
+import { formatDate } from '@/domain/dates';
 import type { Calibration } from '@/domain/measurements/measurement';
 
 /** "Set 10 Jan 2027 · Testo 540" */
 export const formatProvenance = ({ setAt, reference }: Calibration): string =>
-  [`Set ${format(setAt, 'd MMM yyyy')}`, reference].filter(Boolean).join(' · ');
+  [`Set ${formatDate(setAt)}`, reference].filter(Boolean).join(' · ');

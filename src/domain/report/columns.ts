@@ -1,10 +1,11 @@
+import { formatDate } from '@/domain/dates';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { joinUnit } from '@/domain/numbers/format';
 import type { DisplayPreferences } from '@/domain/preferences';
 import { formatVibrationText } from '@/domain/vibration/description';
 import type { VibrationValueName } from '@/domain/vibration/values';
 
-import { formatDate, formatStoredValue, getMainValueName } from './notation';
+import { formatStoredValue, getMainValueName } from './notation';
 
 const MAX_COLUMN_COUNT = 7;
 

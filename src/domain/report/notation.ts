@@ -1,13 +1,12 @@
 import { format, isSameDay } from 'date-fns';
 
+import { formatDate } from '@/domain/dates';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { FormattedValue } from '@/domain/measurements/toolDescription';
 import type { DisplayPreferences } from '@/domain/preferences';
 
 /** "3 Feb 2027", in local time. */
-export const formatDate = (date: Date | string): string => format(date, 'd MMM yyyy');
-
 export const formatDateTime = (date: Date | string): string => format(date, 'd MMM yyyy, HH:mm');
 
 export const formatPeriod = (start: Date | string, end: Date | string): string =>

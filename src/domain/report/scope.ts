@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns';
 
+import { formatDate } from '@/domain/dates';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { LogFilter } from '@/domain/measurements/logFilter';
 
-import { formatDate } from './notation';
 import { isWholeJob } from './report';
 
 /** Which entries a report covers, so that a reader does not mistake a part for the whole. */

@@ -1,3 +1,4 @@
+import { formatDate } from '@/domain/dates';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { MISSING_VALUE } from '@/domain/numbers/format';
@@ -5,7 +6,7 @@ import type { DisplayPreferences } from '@/domain/preferences';
 import { formatNounCount } from '@/domain/text/count';
 
 import { type Html, markup } from './html';
-import { formatDate, formatPeriod, getFlagLabel } from './notation';
+import { formatPeriod, getFlagLabel } from './notation';
 import type { Outline, PointGroup, ReadingGroup } from './outline';
 import { formatLimit, type PointStatus } from './pointStatus';
 

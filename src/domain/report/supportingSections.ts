@@ -1,11 +1,12 @@
 import { ACCURACY_NOTICE } from '@/domain/accuracyNotice';
 import { CALIBRATION_DEFINITIONS, formatCalibration } from '@/domain/calibration/definitions';
+import { formatDate } from '@/domain/dates';
 import { TOOL_DESCRIPTIONS } from '@/domain/measurements/descriptions';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { DisplayPreferences } from '@/domain/preferences';
 
 import { type Html, markup } from './html';
-import { formatDate, formatDateTime, getFlagLabel } from './notation';
+import { formatDateTime, getFlagLabel } from './notation';
 import { groupItems, type Outline } from './outline';
 
 const PHOTOS_PER_ROW = 3;

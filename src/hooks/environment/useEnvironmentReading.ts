@@ -3,10 +3,8 @@ import type { EnvironmentReading } from '@/domain/environment/draft';
 import { createLatestValueHolder, createPressureMonitor } from '@/domain/environment/processors';
 import type { HistoryPoint } from '@/domain/signal/scalarMonitor';
 import { getMonotonicTimeS } from '@/hooks/monotonicClock';
-import { getLiveReading, type SensorState, useSensorReading } from '@/hooks/useSensorReading';
+import { getLiveReading, type SensorStatus, useSensorReading } from '@/hooks/useSensorReading';
 import { useSettingsStore } from '@/stores/settings.store';
-
-export type SensorStatus = SensorState<unknown>['status'];
 
 export interface EnvironmentSensors {
   reading: EnvironmentReading & { history: HistoryPoint[] };

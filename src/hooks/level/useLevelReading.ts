@@ -3,10 +3,8 @@ import { useCallback } from 'react';
 import { detectPose, type Pose, type PoseMode } from '@/domain/level/pose';
 import { computeLevelReading, type LevelReading } from '@/domain/level/reading';
 import { createFieldTracker, createGravityTracker } from '@/domain/level/trackers';
-import { getLiveReading, type SensorState, useSensorReading } from '@/hooks/useSensorReading';
+import { getLiveReading, type SensorStatus, useSensorReading } from '@/hooks/useSensorReading';
 import { useCalibrationStore } from '@/stores/calibration.store';
-
-export type SensorStatus = SensorState<unknown>['status'];
 
 interface LevelState {
   liveReading: LevelReading | null;

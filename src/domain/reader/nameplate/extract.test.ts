@@ -44,6 +44,7 @@ testLines('quantities', [
 
 testLines('units that start with another unit', [
   ['20 m3/d', 'Value: 20 m³/d'],
+  ['40 kW h', 'Energy: 40 kWh'],
   ['5 m/min', 'Value: 5 m/min'],
   ['20 km/h', 'Value: 20 km/h'],
   ['3 g/s', 'Value: 3 g/s'],
