@@ -17,7 +17,7 @@ export interface FilePersistence {
 
 interface FakeFilesOptions {
   persistence?: FilePersistence;
-  /** Stands in for the system's file picker. null means that the user cancelled. */
+  /** Replaces the system's file picker. null means that the user cancelled. */
   chooseFile?: () => Promise<Uint8Array | null>;
 }
 

@@ -190,7 +190,7 @@ const isSeparatorDash = (text: string, offset: number, previous: Token | undefin
   return isAttachedToPrevious || text[offset + 1] === ' ';
 };
 
-/** Whether the line holds only a label, such as "Serial No.", whose value stands in another cell. */
+/** Whether the line holds only a label, such as "Serial No.", whose value is in another cell. */
 export const isBareTextLabel = (line: RecognizedLine): boolean => {
   const text = getLineText(line);
   const label = findPattern(TEXT_LABELS, text);
