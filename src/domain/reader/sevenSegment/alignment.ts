@@ -54,8 +54,11 @@ const TILT_PENALTY = 20;
 const PERSPECTIVE_PENALTY = 50;
 
 const V_BY_HORIZONTAL_SEGMENT: Record<string, number | undefined> = { a: 0, g: 0.5, d: 1 };
-/** A pair of probes across a stroke centres the frame on it. */
-const HORIZONTAL_PROBE_OFFSETS = [-0.03, 0.03];
+/** Probes across a stroke centre the frame on it. */
+const HORIZONTAL_PROBE_OFFSETS = [-0.03, 0, 0.03];
+const HORIZONTAL_PROBE_WEIGHT = 0.7;
+/** A horizontal segment may only seem unlit because the frame misses it. */
+const UNLIT_HORIZONTAL_PROBE_WEIGHT = 0.42;
 /** `depth` is the distance from the top or the bottom of the row. */
 const VERTICAL_PROBES = [
   { offset: 0, depth: -0.08, weight: -0.5 },
@@ -74,14 +77,16 @@ const listProbes = (
     const { x, y, position } = createAnchor(u, v);
     return { x, y, position, v, plane, weight: weight / Math.max(contrast, 1) };
   };
-  return glyph.litSegments.flatMap((segment) => {
-    const name = SEGMENT_NAMES[segment];
+  return [...SEGMENT_NAMES].flatMap((name, segment) => {
+    const isLit = glyph.litSegments.includes(segment);
     const v = V_BY_HORIZONTAL_SEGMENT[name];
     if (v !== undefined) {
+      const weight = isLit ? HORIZONTAL_PROBE_WEIGHT : UNLIT_HORIZONTAL_PROBE_WEIGHT;
       return HORIZONTAL_PROBE_OFFSETS.map((offset) =>
-        createProbe(strokes.horizontal, (left + right) / 2, v + offset, 1),
+        createProbe(strokes.horizontal, (left + right) / 2, v + offset, weight),
       );
     }
+    if (!isLit) return [];
     const u = name === 'b' || name === 'c' ? right : left;
     const isUpper = name === 'b' || name === 'f';
     return VERTICAL_PROBES.map(({ offset, depth, weight }) =>

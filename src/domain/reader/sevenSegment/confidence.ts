@@ -1,8 +1,8 @@
 import { type Cell, measureSegmentMargin } from './cells';
 import { listSpacings } from './digitRow';
-import { readProfile } from './profiles';
+import { findStrongestStroke } from './profiles';
 import type { StripReading } from './readStrip';
-import { computeMean, computeMedian, createRange } from './statistics';
+import { computeMean, computeMedian } from './statistics';
 
 // Levels are on the scale of `Cell.segments`, and contrasts in 8-bit levels.
 
@@ -11,20 +11,25 @@ const MIN_DISPLAY_CONTRAST = 6;
 const MIN_DISPLAY_SCORE = 1;
 /** Print, texture and noise light some segments of a cell, but never cleanly. */
 const MIN_DISPLAY_QUALITY = 0.3;
+/** A cell below this margin is a letter or a damaged digit, and the others have to tell which. */
+const NON_DIGIT_MARGIN = 0.2;
+const MIN_QUALITY_WITH_NON_DIGIT = 0.42;
 const MIN_SIMPLE_PATTERN_QUALITY = 0.55;
+
+// The limits of a confident reading. Most correct readings of the tuning images meet each one.
 
 const MIN_CONTRAST = 14;
 const MIN_DIGIT_HEIGHT_PX = 15;
 const MIN_QUALITY = 0.48;
 const MIN_SEGMENT_MARGIN = 0.42;
-const MAX_CLUTTER = 0.45;
+const MAX_CLUTTER = 0.55;
 /** The side of a bezel resembles a 1 at either end of the row. */
 const MAX_CLUTTER_OF_OUTER_ONE = 0.18;
 const MIN_CONTRAST_RATIO = 0.5;
-const MAX_GHOST_LEVEL = 0.3;
+const MAX_GHOST_LEVEL = 0.35;
 const MAX_PITCH_DEVIATION = 0.15;
 const MIN_POINT_LEVEL = 0.42;
-const MAX_ABSENT_POINT_LEVEL = 0.09;
+const MAX_ABSENT_POINT_LEVEL = 0.11;
 const MAX_SECOND_POINT_RATIO = 0.3;
 const MIN_MINUS_LEVEL = 0.62;
 const MAX_ABSENT_MINUS_LEVEL = 0.18;
@@ -35,6 +40,7 @@ const NEIGHBOUR_CLEARANCE = 0.17;
 /** The background needed beyond a stroke to measure it. */
 const EDGE_CLEARANCE = 0.06;
 
+/** About 1 for clean digits, and below 0 where lit and unlit segments cannot be told apart. */
 const measureQuality = (cells: Cell[]): number =>
   computeMean(cells.map((cell) => measureSegmentMargin(cell) - cell.clutter));
 
@@ -44,15 +50,20 @@ const showsOnly = (digit: string, cells: Cell[]): boolean =>
 /** One digit, or a row of ones, can arise by chance from print or from lines. */
 const isSimplePattern = (cells: Cell[]): boolean => cells.length === 1 || showsOnly('1', cells);
 
+const getMinDisplayQuality = (cells: Cell[]): number => {
+  if (isSimplePattern(cells)) return MIN_SIMPLE_PATTERN_QUALITY;
+  const hasNonDigit = cells.some((cell) => measureSegmentMargin(cell) < NON_DIGIT_MARGIN);
+  return hasNonDigit ? MIN_QUALITY_WITH_NON_DIGIT : MIN_DISPLAY_QUALITY;
+};
+
 /** Whether the best fit in an image is a lit display at all. */
 export const isDisplay = ({ strip, cells, pointLevels }: StripReading): boolean => {
-  const minQuality = isSimplePattern(cells) ? MIN_SIMPLE_PATTERN_QUALITY : MIN_DISPLAY_QUALITY;
   const pointCount = pointLevels.filter((level) => level >= MIN_POINT_LEVEL).length;
   const isSwitchedOff = showsOnly('8', cells) && pointCount > 1;
   return (
     strip.row.contrast >= MIN_DISPLAY_CONTRAST &&
     strip.row.score >= MIN_DISPLAY_SCORE &&
-    measureQuality(cells) >= minQuality &&
+    measureQuality(cells) >= getMinDisplayQuality(cells) &&
     !isSwitchedOff
   );
 };
@@ -112,13 +123,8 @@ const hasClearSign = ({ isNegative, minusLevel }: StripReading): boolean =>
   isNegative ? minusLevel >= MIN_MINUS_LEVEL : minusLevel <= MAX_ABSENT_MINUS_LEVEL;
 
 const hasBlankNeighbours = ({ strip, cells, ghostLevel }: StripReading): boolean => {
-  const { upper, lower, overshoot, resolution } = strip.profiles;
-  const measureStrokes = (minU: number, maxU: number): number => {
-    const contrasts = createRange(Math.round(minU * resolution), maxU * resolution, 1).map(
-      (i) => Math.max(readProfile(upper, i), readProfile(lower, i)) - readProfile(overshoot, i),
-    );
-    return Math.max(0, ...contrasts) / strip.row.contrast - ghostLevel;
-  };
+  const measureStrokes = (minU: number, maxU: number): number =>
+    findStrongestStroke(strip.profiles, minU, maxU) / strip.row.contrast - ghostLevel;
   const { left } = cells[0];
   const { right } = cells[cells.length - 1];
   const reach = 2 * strip.row.digitWidth;

@@ -1,5 +1,5 @@
 import { type Cell, measureCell } from './cells';
-import { readProfile, type RowProfiles } from './profiles';
+import { readProfile, type RowProfiles, selectStronger } from './profiles';
 import { computeMedian, computeQuantile, computeSum, createRange, findBest } from './statistics';
 
 interface Chain {
@@ -42,7 +42,7 @@ const TYPICAL_WIDTH = 0.47;
 const WIDTH_DEVIATION_WEIGHT = 0.6;
 
 const estimateContrast = ({ upper, lower }: RowProfiles): number => {
-  const contrasts = upper.map((value, index) => Math.max(value, lower[index]));
+  const contrasts = selectStronger(upper, lower);
   return Math.max(MIN_CONTRAST, computeQuantile(contrasts, CONTRAST_QUANTILE));
 };
 

@@ -4,9 +4,11 @@ import { computeMedian, computeQuantile } from './statistics';
 
 /** A cell whose weakest segment is above this level is a lit 8. */
 const MAX_GHOST_LEVEL = 0.58;
-/** A blank shows all seven segments, at less than this of the lit digits' contrast. */
-const MAX_BLANK_CONTRAST = 0.62;
+/** A blank shows all seven segments, at most this far above the ghost level of the lit digits. */
+const BLANK_LEVEL_TOLERANCE = 0.25;
 const MIN_BLANK_SEGMENT_LEVEL = 0.3;
+/** Cells with this of the lit contrast are certainly not blanks. */
+const MIN_LIT_CONTRAST = 0.7;
 /** Above the median, since blanks can outnumber the lit digits. */
 const LIT_CONTRAST_QUANTILE = 0.85;
 
@@ -30,13 +32,13 @@ export const suppressGhostSegments = (cells: Cell[]): { cells: Cell[]; ghostLeve
     cells.map(({ contrast }) => contrast),
     LIT_CONTRAST_QUANTILE,
   );
-  const isLit = cells.map(
-    ({ segments, contrast }) =>
-      Math.min(...segments) < MIN_BLANK_SEGMENT_LEVEL ||
-      contrast >= litContrast * MAX_BLANK_CONTRAST,
+  const ghostLevel = estimateGhostLevel(
+    cells.filter(({ contrast }) => contrast >= litContrast * MIN_LIT_CONTRAST),
   );
-  const litCells = cells.slice(isLit.indexOf(true));
-  const ghostLevel = estimateGhostLevel(litCells);
+  const isBlank = ({ segments, contrast }: Cell): boolean =>
+    Math.min(...segments) >= MIN_BLANK_SEGMENT_LEVEL &&
+    contrast < litContrast * (ghostLevel + BLANK_LEVEL_TOLERANCE);
+  const litCells = cells.slice(cells.findIndex((cell) => !isBlank(cell)));
   const correctCell = (cell: Cell): Cell => {
     const segments = cell.segments.map((level) => subtractGhostLevel(level, ghostLevel));
     return { ...cell, segments, glyph: matchGlyph(segments).glyph };

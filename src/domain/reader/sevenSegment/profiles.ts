@@ -1,5 +1,6 @@
 import type { Plane } from './image';
 import { mapToPlane, type RowFrame } from './rowFrame';
+import { createRange } from './statistics';
 import type { StrokeMaps } from './strokes';
 
 /** One value for each u along a row of digits. */
@@ -23,7 +24,11 @@ export interface RowProfiles {
 }
 
 /** How far a horizontal segment may lie from its nominal v. */
-const HORIZONTAL_TOLERANCE = 0.02;
+const HORIZONTAL_TOLERANCE = 0.035;
+/** The v of segment g, of f and b, and of e and c. Many displays have g a little above centre. */
+const MIDDLE_V = 0.495;
+const UPPER_V = 0.26;
+const LOWER_V = 0.74;
 /** From a top or bottom segment to the background inside the digit. */
 const LOOP_OFFSET = 0.2;
 /** Half the width of the widest vertical stroke, which is not background. */
@@ -44,6 +49,18 @@ export const readProfile = (profile: Profile, index: number): number =>
 export const combineSegmentSamples = (a: number, b: number, c: number): number =>
   (a + b + c + Math.min(a, b, c)) / 4;
 
+/** The highest contrast of a vertical stroke between `minU` and `maxU` that ends within the row. */
+export const findStrongestStroke = (
+  { upper, lower, overshoot, resolution }: RowProfiles,
+  minU: number,
+  maxU: number,
+): number => {
+  const contrasts = createRange(Math.round(minU * resolution), maxU * resolution, 1).map(
+    (i) => Math.max(readProfile(upper, i), readProfile(lower, i)) - readProfile(overshoot, i),
+  );
+  return Math.max(0, ...contrasts);
+};
+
 /** The sliding maximum over ±`radius` samples. The window triples with each pass. */
 export const dilateProfile = (profile: Profile, radius: number): Profile => {
   const last = profile.length - 1;
@@ -63,6 +80,9 @@ export const dilateProfile = (profile: Profile, radius: number): Profile => {
   }
   return dilated;
 };
+
+export const selectStronger = (first: Profile, second: Profile): Profile =>
+  first.map((value, index) => Math.max(value, second[index]));
 
 const negateProfile = (profile: Profile): Profile => profile.map((value) => -value);
 
@@ -99,16 +119,13 @@ export const sampleProfiles = (
 ): RowProfiles => {
   const sampleAt = (plane: Plane, v: number): Profile => sampleLine(plane, frame, v, resolution);
 
-  const sampleStrongerLine = (v0: number, v1: number): Profile => {
-    const other = sampleAt(strokes.horizontal, v1);
-    return sampleAt(strokes.horizontal, v0).map((value, i) => Math.max(value, other[i]));
-  };
+  const sampleStrongestLine = (rows: number[]): Profile =>
+    rows.map((v) => sampleAt(strokes.horizontal, v)).reduce(selectStronger);
 
-  const sampleHorizontalSegments = (v: number): Profile =>
-    removeLongLines(
-      sampleStrongerLine(v - HORIZONTAL_TOLERANCE, v + HORIZONTAL_TOLERANCE),
-      resolution,
-    );
+  const sampleHorizontalSegments = (v: number): Profile => {
+    const rows = [v - HORIZONTAL_TOLERANCE, v, v + HORIZONTAL_TOLERANCE];
+    return removeLongLines(sampleStrongestLine(rows), resolution);
+  };
 
   // The shadow of the bezel can hide the outer side of a top or bottom segment.
   const sampleOuterSegments = (v: number, loopV: number): Profile => {
@@ -116,11 +133,12 @@ export const sampleProfiles = (
       sampleAt(strokes.rowBlurred, loopV),
       Math.round(STROKE_RADIUS * resolution),
     );
+    // A loop level of 0 lies outside the plane.
     const steps = sampleAt(strokes.rowBlurred, v).map((value, i) =>
       loop[i] === 0 ? 0 : Math.max(0, value - loop[i]),
     );
     const oneSided = removeLongLines(steps, resolution);
-    return sampleHorizontalSegments(v).map((twoSided, i) => Math.max(twoSided, oneSided[i]));
+    return selectStronger(sampleHorizontalSegments(v), oneSided);
   };
 
   const sampleVerticalSegments = (v: number): Profile => {
@@ -142,16 +160,18 @@ export const sampleProfiles = (
     );
   };
 
-  const upper = sampleVerticalSegments(0.26);
-  const lower = sampleVerticalSegments(0.74);
+  const upper = sampleVerticalSegments(UPPER_V);
+  const lower = sampleVerticalSegments(LOWER_V);
   return {
     resolution,
     top: sampleOuterSegments(0, LOOP_OFFSET),
-    middle: sampleHorizontalSegments(0.495),
+    middle: sampleHorizontalSegments(MIDDLE_V),
     bottom: sampleOuterSegments(1, 1 - LOOP_OFFSET),
     upper,
     lower,
-    interior: sampleStrongerLine(0.25, 0.75).map((value, i) => value + upper[i] + lower[i]),
+    interior: sampleStrongestLine([UPPER_V, LOWER_V]).map(
+      (value, i) => value + upper[i] + lower[i],
+    ),
     overshoot: sampleOvershoot(),
   };
 };

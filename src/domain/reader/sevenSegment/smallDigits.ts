@@ -1,7 +1,7 @@
 import { alignFrame } from './alignment';
 import { type Cell, measureSegmentMargin } from './cells';
 import { type DigitRow, fitDigitRow, getWidthRange } from './digitRow';
-import { readProfile, sampleProfiles } from './profiles';
+import { findStrongestStroke, sampleProfiles } from './profiles';
 import { cropFrame, type RowFrame } from './rowFrame';
 import { computeSum, createRange, findBest } from './statistics';
 import type { Strip } from './strip';
@@ -23,7 +23,7 @@ const SEARCH_START = 0.1;
 const SEARCH_LENGTH = 1.6;
 const MAX_GAP = 0.6;
 /** The search is skipped unless a vertical stroke follows, with this of the row's contrast. */
-const MIN_STROKE_CONTRAST = 0.25;
+const MIN_STROKE_CONTRAST = 0.1;
 /** A last cell that fits this cleanly is not a misread small digit. */
 const CLEAN_SEGMENT_MARGIN = 0.7;
 /** The letters of a unit light segments only partly. */
@@ -33,16 +33,9 @@ const WIDTH_RATIO = 1.15;
 /** Blur weakens the thinner strokes of small digits. */
 const RELATIVE_CONTRAST = 0.8;
 
-const hasStrokeAfter = ({ profiles, row }: Strip, { right }: Cell): boolean => {
-  const { upper, lower, resolution } = profiles;
-  return createRange(right + 2 * SEARCH_START, right + MAX_GAP + row.digitWidth, 1 / resolution)
-    .map((u) => Math.round(u * resolution))
-    .some(
-      (i) =>
-        Math.max(readProfile(upper, i), readProfile(lower, i)) >=
-        row.contrast * MIN_STROKE_CONTRAST,
-    );
-};
+const hasStrokeAfter = ({ profiles, row }: Strip, { right }: Cell): boolean =>
+  findStrongestStroke(profiles, right + 2 * SEARCH_START, right + MAX_GAP + row.digitWidth) >=
+  row.contrast * MIN_STROKE_CONTRAST;
 
 const fitSmallRow = (strip: Strip, previous: Cell): SmallRow | null => {
   if (!hasStrokeAfter(strip, previous)) return null;
@@ -74,7 +67,8 @@ const fitSmallRow = (strip: Strip, previous: Cell): SmallRow | null => {
 
   const frame = alignFrame(strip.strokes, best.frame, best.row.cells);
   const row = fitRow(frame);
-  if (!row?.cells.every((cell) => measureSegmentMargin(cell) >= MIN_SEGMENT_MARGIN)) return null;
+  if (!row || row.cells[0].left < 0) return null;
+  if (row.cells.some((cell) => measureSegmentMargin(cell) < MIN_SEGMENT_MARGIN)) return null;
   const mapToStrip = (u: number): number => left + (u / frame.length) * SEARCH_LENGTH;
   return {
     cells: row.cells.map((cell) => ({
