@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   ...rootConfig,
   plugins: [],
   icon: '../assets/icon.png',
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: path.join(__dirname, '../assets/icon.png') },
 };
 
 export default config;
