@@ -199,6 +199,23 @@ describe('with samples dropped and timestamps taken at delivery', () => {
     expectWithinOnePercent(velocityRmsMmPerS, getVelocityMmPerS(41.7));
   });
 
+  describe.each([3, 4, 5, 6, 8, 10])('with one sample in %d dropped, evenly spaced', (spacing) => {
+    const analyzeWithDelay = (deliveryDelayPeriods) => {
+      const recording = buildRecording({ getX: createSine(45), deliveryDelayPeriods });
+      const indices = listIndices(recording).filter((index) => (index + 1) % spacing !== 0);
+      return analyzeVibration(selectSamples(recording, indices));
+    };
+
+    it('has its velocity within 5% under short delays', () => {
+      const { velocityRmsMmPerS } = analyzeWithDelay(0.1);
+      expect(getErrorPercent(velocityRmsMmPerS, getVelocityMmPerS(45))).toBeLessThan(5);
+    });
+
+    it.each([0.7, 1])('withholds the velocity under delays of %p periods', (delayPeriods) => {
+      expect(analyzeWithDelay(delayPeriods).velocityRmsMmPerS).toBeNull();
+    });
+  });
+
   it.each([
     ['a 70 Hz tone with 5% dropped', 70, { dropFraction: 0.05 }],
     ['delays that hide the clock', 24.7, { dropFraction: 0.03, deliveryDelayPeriods: 3 }],

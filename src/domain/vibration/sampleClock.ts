@@ -13,13 +13,13 @@ import {
 import { resampleUniformly } from './resampling';
 import { computeSumOfSquares } from './statistics';
 import type { SampleTimes } from './steadyClock';
-import { fitSteadyClocks } from './steadyClock';
+import { fitSteadyClock } from './steadyClock';
 import { findToneFrequenciesHz, fitTones, MAX_TONE_BLOCK_LENGTH } from './tones';
 
 const MAX_DELIVERY_DELAY_S = 0.05;
 const NEGLIGIBLE_JITTER_PERIODS = 0.02;
 
-// Broadband vibration fits any times equally well, so a later candidate must win by a margin.
+// Broadband vibration fits any times equally well, so the timestamps must beat the clock by a margin.
 const MAX_FIT_ERROR_RATIO = 0.9;
 
 // Samples taken anywhere within their own period stay below this. More is delivery delay.
@@ -48,25 +48,18 @@ const computeToneFitError = (signal: Signal): number => {
   return residuals.reduce((sum, residual) => sum + computeSumOfSquares(residual), 0);
 };
 
-const selectBestFit = (candidates: SampleTimes[], axes: Float64Array[]): SampleTimes => {
-  if (candidates.length === 1) return candidates[0];
-  return candidates
-    .map((times) => ({ times, fitError: computeToneFitError({ timesS: times.timesS, axes }) }))
-    .reduce((best, next) => (next.fitError < MAX_FIT_ERROR_RATIO * best.fitError ? next : best))
-    .times;
-};
-
 const recoverSegmentTimes = ({ timesS, axes }: Signal): SampleTimes => {
   const timestamps = { timesS, errorVariance: computeJitterVariance(timesS) };
   if (timestamps.errorVariance < NEGLIGIBLE_JITTER_PERIODS ** 2) return timestamps;
 
-  const clocks = fitSteadyClocks(timesS);
-  if (clocks.length === 0) return timestamps;
-  if (timestamps.errorVariance > MAX_SAMPLING_JITTER_VARIANCE) return selectBestFit(clocks, axes);
+  const clock = fitSteadyClock(timesS);
+  if (clock === null) return timestamps;
+  if (timestamps.errorVariance > MAX_SAMPLING_JITTER_VARIANCE) return clock;
 
+  const clockFitError = computeToneFitError({ timesS: clock.timesS, axes });
+  if (computeToneFitError({ timesS, axes }) >= MAX_FIT_ERROR_RATIO * clockFitError) return clock;
   // Timestamps that fit better than a clock with no doubtful tick are the true sample times.
-  const errorVariance = clocks[0].errorVariance === 0 ? 0 : timestamps.errorVariance;
-  return selectBestFit([...clocks, { timesS, errorVariance }], axes);
+  return clock.errorVariance === 0 ? { timesS, errorVariance: 0 } : timestamps;
 };
 
 /** Returns when each sample was taken: a steady clock's times where one fits, else the timestamps. */

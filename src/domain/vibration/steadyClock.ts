@@ -1,9 +1,9 @@
 /** Infers from delivery timestamps the tick of a steady clock at which each sample was taken. */
 import { findSpectralPeaks } from '@/domain/signal/peaks';
-import { computePowerSpectrum } from '@/domain/signal/powerSpectrum';
+import { computePowerSpectrum, getFftSize } from '@/domain/signal/powerSpectrum';
 
 import { getDurationS, getMeanIntervalS, splitIntoBlocks } from './recording';
-import { fitLine } from './statistics';
+import { computeMean, fitLine } from './statistics';
 
 const MIN_SAMPLE_COUNT = 96;
 
@@ -16,15 +16,24 @@ const MAX_ENVELOPE_RANGE_PERIODS = 0.6;
 // Finds clocks of up to 500 Hz. Timestamps in whole milliseconds cannot show a faster one.
 const PULSE_RATE_HZ = 1000;
 const MAX_PULSE_TRAIN_LENGTH = 8192;
+const PULSE_BIN_WIDTH_HZ = PULSE_RATE_HZ / (2 * MAX_PULSE_TRAIN_LENGTH);
 
 // The range of the clock's rate, relative to the achieved rate.
 const MIN_RATE_RATIO = 0.99;
-const MAX_RATE_RATIO = 1.33;
+const MAX_RATE_RATIO = 1.6;
 const MAX_RATE_RATIO_WITHOUT_DROPS = 1.005;
 
 const MIN_LINE_SEPARATION_HZ = 1;
 const NOISE_SPAN_HZ = 20;
 const MIN_POWER_TO_NOISE_RATIO = 18;
+
+// Delivery in batches, such as once per frame, gives a line below the achieved rate with nearly
+// the full amplitude. Evenly spaced drops give one with at most half of it.
+const MIN_BATCH_RATE_HZ = 10;
+const MIN_BATCH_LINE_AMPLITUDE = 0.6;
+
+// In samples. Rarer drops hardly change the velocity.
+const MAX_DROP_SPACING = 30;
 
 const PHASE_BLOCK_LENGTH = 128;
 
@@ -72,16 +81,26 @@ const fitClockWithoutDrops = (timestampsS: Float64Array): SampleTimes | null => 
 };
 
 /** A train of one pulse per timestamp has a spectral line at the clock's rate, whatever is dropped. */
-const findClockRateHz = (timesS: Float64Array): number | null => {
+const computePulsePower = (timesS: Float64Array): Float64Array => {
   const pulses = new Float64Array(2 * MAX_PULSE_TRAIN_LENGTH);
   for (const timeS of timesS) {
     const index = Math.round((timeS - timesS[0]) * PULSE_RATE_HZ);
     if (index >= MAX_PULSE_TRAIN_LENGTH) break;
     pulses[index]++;
   }
-  const achievedRateHz = 1 / getMeanIntervalS(timesS);
-  const peaks = findSpectralPeaks(computePowerSpectrum([pulses]), {
-    binWidthHz: PULSE_RATE_HZ / pulses.length,
+  return computePowerSpectrum([pulses]);
+};
+
+const isDeliveredInBatches = (pulsePower: Float64Array, achievedRateHz: number): boolean => {
+  const minLinePower = MIN_BATCH_LINE_AMPLITUDE ** 2 * pulsePower[0];
+  const startBin = Math.ceil(MIN_BATCH_RATE_HZ / PULSE_BIN_WIDTH_HZ);
+  const endBin = Math.floor((MIN_RATE_RATIO * achievedRateHz) / PULSE_BIN_WIDTH_HZ);
+  return pulsePower.subarray(startBin, endBin).some((power) => power > minLinePower);
+};
+
+const findClockRateHz = (pulsePower: Float64Array, achievedRateHz: number): number | null => {
+  const peaks = findSpectralPeaks(pulsePower, {
+    binWidthHz: PULSE_BIN_WIDTH_HZ,
     minHz: MIN_RATE_RATIO * achievedRateHz,
     maxHz: MAX_RATE_RATIO * achievedRateHz,
     maxCount: 1,
@@ -90,6 +109,30 @@ const findClockRateHz = (timesS: Float64Array): number | null => {
     minPowerToNoiseRatio: MIN_POWER_TO_NOISE_RATIO,
   });
   return peaks.at(0)?.frequencyHz ?? null;
+};
+
+/** Against a clock that ignores evenly spaced drops, the delays follow a sawtooth. */
+const hasPeriodicDelay = (timestampsS: Float64Array, { timesS }: SampleTimes): boolean => {
+  const length = Math.min(timesS.length, MAX_PULSE_TRAIN_LENGTH);
+  const delaysS = timestampsS.subarray(0, length).map((timeS, index) => timeS - timesS[index]);
+  // The longest delays carry most of the noise and little of the sawtooth.
+  const maxDelayS = computeMean(delaysS);
+  const clippedS = delaysS.map((delayS) => Math.min(delayS, maxDelayS));
+  const meanS = computeMean(clippedS);
+  const padded = new Float64Array(getFftSize(2 * length));
+  padded.set(clippedS.map((delayS) => delayS - meanS));
+
+  // Frequencies are in cycles per sample.
+  const peaks = findSpectralPeaks(computePowerSpectrum([padded]), {
+    binWidthHz: 1 / padded.length,
+    minHz: 1 / MAX_DROP_SPACING,
+    maxHz: 0.5,
+    maxCount: 1,
+    minSeparationHz: 2 / length,
+    noiseSpanHz: 0.1,
+    minPowerToNoiseRatio: MIN_POWER_TO_NOISE_RATIO,
+  });
+  return peaks.length > 0;
 };
 
 /** The circular mean of `cycles`, unwrapped to within half a cycle of `previousPhaseCycles`. */
@@ -137,17 +180,21 @@ const fitClockAcrossDrops = (timestampsS: Float64Array, rateHz: number): SampleT
   };
 };
 
-/** The clocks that the timestamps allow, simplest first. None when they are too few or scattered. */
-export const fitSteadyClocks = (timestampsS: Float64Array): SampleTimes[] => {
-  if (timestampsS.length < MIN_SAMPLE_COUNT) return [];
-  const clockWithoutDrops = fitClockWithoutDrops(timestampsS);
-  const rateHz = findClockRateHz(timestampsS);
+/** The clock that the timestamps show, or null when they are too few or scattered. */
+export const fitSteadyClock = (timestampsS: Float64Array): SampleTimes | null => {
+  if (timestampsS.length < MIN_SAMPLE_COUNT) return null;
+  const achievedRateHz = 1 / getMeanIntervalS(timestampsS);
+  const pulsePower = computePulsePower(timestampsS);
+  // The harmonics of a batch rate would pass for the clock's line.
+  if (isDeliveredInBatches(pulsePower, achievedRateHz)) return fitClockWithoutDrops(timestampsS);
 
-  // Evenly spaced drops leave the envelope straight, but show in the rate.
-  const mayHaveDrops =
-    rateHz !== null &&
-    (clockWithoutDrops === null ||
-      rateHz * getMeanIntervalS(timestampsS) > MAX_RATE_RATIO_WITHOUT_DROPS);
-  const clockAcrossDrops = mayHaveDrops ? fitClockAcrossDrops(timestampsS, rateHz) : null;
-  return [clockWithoutDrops, clockAcrossDrops].filter((clock) => clock !== null);
+  // Evenly spaced drops leave the envelope straight. They show in the rate, or else in the delays.
+  const rateHz = findClockRateHz(pulsePower, achievedRateHz);
+  if (rateHz === null) {
+    const clock = fitClockWithoutDrops(timestampsS);
+    return clock && !hasPeriodicDelay(timestampsS, clock) ? clock : null;
+  }
+  const hasDrops = rateHz > MAX_RATE_RATIO_WITHOUT_DROPS * achievedRateHz;
+  const clockWithoutDrops = hasDrops ? null : fitClockWithoutDrops(timestampsS);
+  return clockWithoutDrops ?? fitClockAcrossDrops(timestampsS, rateHz);
 };
